@@ -13,7 +13,13 @@ import {
 } from './design';
 import { getCutCount, type LayoutId, LAYOUTS } from './layout';
 import { captureModeSchema, type Settings } from './settings';
-import { FORMAT_VERSION, idSchema, imageFileSchema } from './strip';
+import {
+  FORMAT_VERSION,
+  getStripDesign,
+  idSchema,
+  imageFileSchema,
+  type Strip,
+} from './strip';
 
 export const DRAFTS_DIRECTORY = 'documents/drafts';
 
@@ -90,6 +96,23 @@ export const createDraft = ({
     sourceStripId: null,
   };
 };
+
+/** The shots keep the file names of the strip's cuts. */
+export const createDraftFromStrip = (
+  strip: Strip,
+  settings: Settings,
+): Draft => ({
+  formatVersion: FORMAT_VERSION,
+  id: createId(),
+  createdAt: new Date().toISOString(),
+  stage: 'editing',
+  captureMode: settings.captureMode,
+  shots: strip.cuts.map((cut) => shotSchema.parse(cut)),
+  cells: strip.cuts.map(({ crop }, shotIndex) => ({ shotIndex, crop })),
+  design: getStripDesign(strip),
+  exportOptions: { format: strip.format, scale: strip.scale },
+  sourceStripId: strip.id,
+});
 
 export const getDraftDirectory = (draftId: string): string =>
   `${DRAFTS_DIRECTORY}/${draftId}`;

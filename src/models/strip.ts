@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { cropSchema, DEFAULT_CROP } from './crop';
-import { designSchema, exportOptionsSchema } from './design';
+import { type Design, designSchema, exportOptionsSchema } from './design';
 import { getCutCount } from './layout';
 
 export const FORMAT_VERSION = 1;
@@ -52,3 +52,16 @@ export const stripSchema = stripFieldsSchema.refine(
 );
 
 export type Strip = z.infer<typeof stripSchema>;
+
+export type ImageFile = z.infer<typeof imageFileSchema>;
+
+/** Returns every image in the strip's directory: the strip, its thumbnail and its cuts. */
+export const getStripImageFiles = (strip: Strip): ImageFile[] => [
+  strip,
+  strip.thumbnail,
+  ...strip.cuts,
+];
+
+/** Returns only the design fields of `strip`. */
+export const getStripDesign = (strip: Strip): Design =>
+  designSchema.parse(strip);

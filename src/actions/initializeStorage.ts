@@ -1,0 +1,69 @@
+import { runBestEffort } from '@/helpers/runBestEffort';
+import type { Services } from '@/services/services';
+import { useDraftStore } from '@/stores/draft.store';
+import { useSettingsStore } from '@/stores/settings.store';
+import { useStatsStore } from '@/stores/stats.store';
+
+import {
+  deleteOtherDrafts,
+  type DraftRecord,
+  hasDraftRecord,
+  readDraftRecord,
+} from './storage/draftRecord';
+import { finishSave } from './storage/finishSave';
+import { runWithLibraryLock } from './storage/libraryLock';
+import { readSettings, readStats } from './storage/libraryRecords';
+import { openLibrary } from './storage/openLibrary';
+import { keepStripVersion } from './storage/stripFiles';
+import { findStrip } from './storage/stripRecords';
+import { expireTemporaryFiles } from './temporaryFiles';
+
+const loadSettings = async (services: Services): Promise<void> => {
+  const settings = await readSettings(services, await openLibrary(services));
+  if (settings) useSettingsStore.setState(settings);
+};
+
+const loadStats = async (services: Services): Promise<void> => {
+  const stats = await readStats(services, await openLibrary(services));
+  if (stats) useStatsStore.setState(stats);
+};
+
+/** Completes a save that committed before the app was killed, and undoes one that did not. */
+const resolvePendingSave = (
+  services: Services,
+  { stripId, filePath, isFirstSave }: NonNullable<DraftRecord['pendingSave']>,
+): Promise<void> =>
+  runWithLibraryLock(services, async (libraryId) => {
+    const strip = await findStrip(services, libraryId, stripId);
+    if (!strip) return;
+    await runBestEffort(() => keepStripVersion(services, libraryId, strip));
+    if (strip.filePath === filePath)
+      await finishSave(services, strip, isFirstSave);
+  });
+
+const loadDraft = async (services: Services): Promise<void> => {
+  const record = await readDraftRecord(services);
+  if (!record) {
+    // A record that is present but unreadable still owns its shots.
+    if (!(await hasDraftRecord(services)))
+      await deleteOtherDrafts(services, null);
+    return;
+  }
+  useDraftStore.setState({ draft: record.draft, isResumePending: true });
+  if (record.pendingSave)
+    await resolvePendingSave(services, record.pendingSave);
+  await deleteOtherDrafts(services, record.draft);
+};
+
+/**
+ * Loads what the first screen needs: settings, stats and the draft. Its cost does not depend on the
+ * strip count. Never rejects: a store whose data cannot be read keeps its defaults.
+ */
+export const initializeStorage = async (services: Services): Promise<void> => {
+  await Promise.allSettled([
+    loadSettings(services),
+    loadStats(services),
+    expireTemporaryFiles(services),
+  ]);
+  await runBestEffort(() => loadDraft(services));
+};

@@ -1,0 +1,9 @@
+/**
+ * Runs a task whose failure must not fail its caller, such as a clean-up that the next launch
+ * repeats. Resolves with whether `task` succeeded.
+ */
+export const runBestEffort = (task: () => Promise<unknown>): Promise<boolean> =>
+  task().then(
+    () => true,
+    () => false,
+  );
