@@ -45,10 +45,16 @@ export const createDateCaption = (
   };
 };
 
-export const getCaptionText = (caption: Caption): string =>
-  ({
+/**
+ * Returns the text to draw, as one line in NFC. Fonts draw composed Vietnamese and Hangul best, and
+ * lack the narrow space that `Intl` puts before "PM".
+ */
+export const getCaptionText = (caption: Caption): string => {
+  const text = {
     none: '',
     date: caption.dateText,
     datetime: caption.dateTimeText,
     text: caption.text,
-  })[caption.mode];
+  }[caption.mode];
+  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+};

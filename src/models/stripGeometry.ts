@@ -50,3 +50,48 @@ export const computeStripGeometry = (design: Design): StripGeometry => {
       : null,
   };
 };
+
+/** `length` and `pitch` run along the strip's long edge. */
+const PERFORATION = { breadth: 28, length: 38, pitch: 72 } as const;
+
+export const isLandscape = ({ width, height }: Size): boolean => width > height;
+
+const transposeRect = ({ x, y, width, height }: Rect): Rect => ({
+  x: y,
+  y: x,
+  width: height,
+  height: width,
+});
+
+const computeVerticalPerforationRects = (
+  stripWidth: number,
+  margin: number,
+  bounds: Rect,
+): Rect[] => {
+  const { breadth, length } = PERFORATION;
+  const count = Math.round(bounds.height / PERFORATION.pitch);
+  const pitch = bounds.height / count;
+  return [margin / 2, stripWidth - margin / 2].flatMap((centerX) =>
+    Array.from({ length: count }, (_, index) => ({
+      x: centerX - breadth / 2,
+      y: bounds.y + (index + 0.5) * pitch - length / 2,
+      width: breadth,
+      height: length,
+    })),
+  );
+};
+
+/** Returns the holes of a sprocket frame: in the margin of both long edges, spread over `bounds`. */
+export const computePerforationRects = (
+  geometry: StripGeometry,
+  bounds: Rect,
+): Rect[] => {
+  const { width, height, margin } = geometry;
+  return isLandscape(geometry)
+    ? computeVerticalPerforationRects(
+        height,
+        margin,
+        transposeRect(bounds),
+      ).map(transposeRect)
+    : computeVerticalPerforationRects(width, margin, bounds);
+};

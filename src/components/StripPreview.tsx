@@ -1,0 +1,76 @@
+// Fast Refresh would rerun the effects with Skia objects that their clean-up has disposed.
+// @refresh reset
+import { SkiaPictureView, type SkPicture } from '@shopify/react-native-skia';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useDisposableState } from '@/hooks/useDisposableState';
+import { useStripAssets } from '@/hooks/useStripAssets';
+import type { CellSource } from '@/models/cellSource';
+import type { Design } from '@/models/design';
+import { recordStripPicture } from '@/rendering/recordStripPicture';
+import { colors } from '@/theme/tokens';
+
+interface Props {
+  design: Design;
+  /** In cell order. Null draws an empty cell. */
+  sources: readonly (CellSource | null)[];
+  /** The strip's size on screen, in points, at the aspect ratio of its geometry. */
+  width: number;
+  height: number;
+  /** A sticker to leave out, because the Editor shows it as an overlay. */
+  hiddenStickerIndex?: number | null;
+  /** Called when the photos and fonts for the current props are ready. */
+  onLoad?: () => void;
+  /** Called when a cut or font cannot be loaded. A new `key` retries. */
+  onError: (error: unknown) => void;
+}
+
+/** The live strip. Only a new photo, crop or layout decodes an image; other changes just redraw. */
+export const StripPreview = ({
+  design,
+  sources,
+  width,
+  height,
+  hiddenStickerIndex,
+  onLoad,
+  onError,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [hasFailed, setHasFailed] = useState(false);
+  const [picture, replacePicture] = useDisposableState<SkPicture>();
+  const assets = useStripAssets({
+    design,
+    sources,
+    onLoad,
+    onError: (error) => {
+      setHasFailed(true);
+      onError(error);
+    },
+  });
+
+  // A layout effect updates the picture in the same frame as the overlays above it.
+  useLayoutEffect(() => {
+    if (!assets) return;
+    const scene = { design, assets, hiddenStickerIndex };
+    replacePicture(recordStripPicture(scene, { width, height }));
+  }, [assets, design, hiddenStickerIndex, width, height, replacePicture]);
+
+  return (
+    <View
+      className="items-center justify-center pointer-events-none"
+      style={{ width, height }}
+    >
+      {picture && (
+        <SkiaPictureView picture={picture} style={{ width, height }} />
+      )}
+      {!picture && !hasFailed && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.muted}
+        />
+      )}
+    </View>
+  );
+};

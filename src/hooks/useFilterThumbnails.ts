@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { CellSource } from '@/models/cellSource';
+import {
+  type FilterThumbnailUris,
+  renderFilterThumbnails,
+} from '@/rendering/renderFilterThumbnails';
+
+import { useServices } from './useServices';
+
+interface FilterThumbnails {
+  /** Null until the first set is ready. A set stays until the next one replaces it. */
+  uris: FilterThumbnailUris | null;
+  hasFailed: boolean;
+}
+
+/** Renders `source` through every filter, for the Editor's picker. */
+export const useFilterThumbnails = (
+  source: CellSource | null,
+): FilterThumbnails => {
+  const services = useServices();
+  const [thumbnails, setThumbnails] = useState<FilterThumbnails>({
+    uris: null,
+    hasFailed: false,
+  });
+  const sourceKey = JSON.stringify(source);
+  const renderThumbnails = useEffectEvent(
+    () => source && renderFilterThumbnails(services, source),
+  );
+
+  useEffect(() => {
+    let isCurrent = true;
+    renderThumbnails()?.then(
+      (uris) => isCurrent && setThumbnails({ uris, hasFailed: false }),
+      () => isCurrent && setThumbnails({ uris: null, hasFailed: true }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [sourceKey]);
+
+  return thumbnails;
+};

@@ -1,0 +1,58 @@
+import { ClipOp, type SkCanvas, Skia } from '@shopify/react-native-skia';
+
+import type { Rect } from '@/helpers/rect';
+import type { Design } from '@/models/design';
+import { resolveFrame } from '@/models/frame';
+import { computeStripGeometry } from '@/models/stripGeometry';
+
+import { drawCaption } from './drawCaption';
+import { drawFrame } from './drawFrame';
+import { drawPhoto } from './drawPhoto';
+import type { StripAssets } from './loadStripAssets';
+
+/** Translucent grey shows on both light and dark frames. */
+const EMPTY_CELL_COLOR = '#80808047';
+
+export interface StripScene {
+  design: Design;
+  assets: StripAssets;
+  /**
+   * The frame fills this rectangle with square corners instead of the strip's rounded outline.
+   * It is in the strip's coordinates, centred on the strip, and can be larger.
+   */
+  bleedRect?: Rect;
+  /** A sticker to leave out, because the Editor shows it as an overlay. */
+  hiddenStickerIndex?: number | null;
+}
+
+const clipRoundedRect = (canvas: SkCanvas, rect: Rect, radius: number): void =>
+  canvas.clipRRect({ rect, rx: radius, ry: radius }, ClipOp.Intersect, true);
+
+/**
+ * Draws a strip with its top-left corner at the origin, in pixels at 1×. The preview, the export,
+ * the story image and the print sheet all draw with this function.
+ */
+export const drawStrip = (
+  canvas: SkCanvas,
+  { design, assets, bleedRect }: StripScene,
+): void => {
+  const geometry = computeStripGeometry(design);
+  const { width, height, cellRects } = geometry;
+  const bounds = bleedRect ?? { x: 0, y: 0, width, height };
+
+  canvas.save();
+  clipRoundedRect(canvas, bounds, bleedRect ? 0 : design.radius);
+  drawFrame(canvas, resolveFrame(design), geometry, bounds);
+
+  cellRects.forEach((cellRect, index) => {
+    const image = assets.cellImages[index];
+    canvas.save();
+    clipRoundedRect(canvas, cellRect, design.radius);
+    if (image) drawPhoto(canvas, image, cellRect, design.filterId);
+    else canvas.drawColor(Skia.Color(EMPTY_CELL_COLOR));
+    canvas.restore();
+  });
+
+  drawCaption(canvas, { design, geometry, fonts: assets.fonts });
+  canvas.restore();
+};

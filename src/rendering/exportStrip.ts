@@ -1,0 +1,113 @@
+import { Skia, type SkImage } from '@shopify/react-native-skia';
+
+import { limitLongestEdge } from '@/helpers/rect';
+import { scaleSize } from '@/helpers/scaleSize';
+import { waitForNextFrame } from '@/helpers/waitForNextFrame';
+import type { CellSource } from '@/models/cellSource';
+import type { Design, ExportOptions } from '@/models/design';
+import { resolveFrame } from '@/models/frame';
+import { computeStripGeometry } from '@/models/stripGeometry';
+
+import { runWithDisposal, runWithDisposalAsync } from './disposal';
+import { drawFrame } from './drawFrame';
+import { drawStrip } from './drawStrip';
+import { BASE_DPI, type EncodedImage, encodeImage } from './encodeImage';
+import { UnreadableCutError } from './loadCellImage';
+import { loadStripAssets, type RenderingServices } from './loadStripAssets';
+import { getImageRect } from './readPixels';
+import { renderImage } from './renderImage';
+import { resizeImage } from './resizeImage';
+
+/** A tile of the Library's three-column grid is up to 200 points tall, at 3 pixels a point. */
+const THUMBNAIL_EDGE_PX = 600;
+
+export interface StripExport {
+  image: EncodedImage;
+  /** Always a JPEG. */
+  thumbnail: EncodedImage;
+  /** The scale of `image`: 1 when a 2× export ran out of memory. */
+  scale: ExportOptions['scale'];
+}
+
+const renderStrip = (
+  services: RenderingServices,
+  design: Design,
+  sources: readonly CellSource[],
+  { format, scale }: ExportOptions,
+): Promise<SkImage> =>
+  runWithDisposalAsync(async (track) => {
+    const assets = track(
+      await loadStripAssets(services, design, sources, scale),
+    );
+    await waitForNextFrame();
+    const { width, height } = computeStripGeometry(design);
+    // JPEG has no transparency, so its corners take the frame's colour.
+    const bleedRect =
+      format === 'jpg' ? { x: 0, y: 0, width, height } : undefined;
+    return renderImage(scaleSize({ width, height }, scale), (canvas) => {
+      canvas.scale(scale, scale);
+      drawStrip(canvas, { design, assets, bleedRect });
+    });
+  });
+
+const encodeThumbnail = (stripImage: SkImage, design: Design): EncodedImage =>
+  runWithDisposal((track) => {
+    const geometry = computeStripGeometry(design);
+    const { width, height } = geometry;
+    const size = limitLongestEdge(geometry, THUMBNAIL_EDGE_PX);
+    const smallImage = track(
+      resizeImage(stripImage, getImageRect(stripImage), size),
+    );
+    const opaqueImage = renderImage(size, (canvas) => {
+      canvas.save();
+      canvas.scale(size.width / width, size.height / height);
+      drawFrame(canvas, resolveFrame(design), geometry, {
+        x: 0,
+        y: 0,
+        width,
+        height,
+      });
+      canvas.restore();
+      canvas.drawImage(smallImage, 0, 0, track(Skia.Paint()));
+    });
+    return encodeImage(track(opaqueImage), 'jpg');
+  });
+
+const exportAtScale = (
+  services: RenderingServices,
+  design: Design,
+  sources: readonly CellSource[],
+  options: ExportOptions,
+): Promise<StripExport> =>
+  runWithDisposalAsync(async (track) => {
+    const { format, scale } = options;
+    const stripImage = track(
+      await renderStrip(services, design, sources, options),
+    );
+    await waitForNextFrame();
+    return {
+      // Both scales print at the same physical size.
+      image: encodeImage(stripImage, format, BASE_DPI * scale),
+      thumbnail: encodeThumbnail(stripImage, design),
+      scale,
+    };
+  });
+
+/**
+ * Renders and encodes a strip and its thumbnail. Rejects with `UnreadableCutError` when a cut is
+ * missing or corrupt. Any other failure at 2× is retried at 1×, because a surface, a snapshot and
+ * an encoder each report exhausted memory in a different way.
+ */
+export const exportStrip = async (
+  services: RenderingServices,
+  design: Design,
+  sources: readonly CellSource[],
+  options: ExportOptions,
+): Promise<StripExport> => {
+  try {
+    return await exportAtScale(services, design, sources, options);
+  } catch (error) {
+    if (options.scale === 1 || error instanceof UnreadableCutError) throw error;
+    return exportAtScale(services, design, sources, { ...options, scale: 1 });
+  }
+};
