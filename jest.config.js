@@ -1,0 +1,39 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify',
+  'nativewind',
+  'reanimated-color-picker',
+  'standard-navigation',
+];
+
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/test/environment.js',
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  testMatch: ['**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
+  transform: { '\\.ttf$': '<rootDir>/test/fontTransformer.js' },
+  transformIgnorePatterns: [
+    `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    'node_modules/react-native-(reanimated|worklets)/plugin/',
+    'node_modules/@react-native/babel-preset/',
+  ],
+  clearMocks: true,
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first test of a file includes its uncached Babel transforms.
+  testTimeout: 60_000,
+};

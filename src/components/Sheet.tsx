@@ -1,0 +1,49 @@
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { registerOpenSheet } from '@/stores/sheet.store';
+
+import {
+  SHEET_ANIMATION_MS,
+  type SheetProps,
+  SheetSurface,
+} from './SheetSurface';
+
+/**
+ * A bottom sheet, as tall as its content, that scrolls when the screen is shorter.
+ * It renders through a portal, so a text field inside it must keep its state in a child component.
+ */
+export const Sheet = (props: SheetProps): ReactElement | null => {
+  const isOpen = useIsFocused() && props.isOpen;
+  const [wasOpen, setWasOpen] = useState(false);
+  const [isMounted, setIsMounted] = useState(false);
+  const [openCount, setOpenCount] = useState(0);
+
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) {
+      setIsMounted(true);
+      setOpenCount(openCount + 1);
+    }
+  }
+
+  useAndroidBack(isOpen, () => props.onClose?.());
+
+  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
+
+  // A timer unmounts it, because the library ignores `close()` until it has measured the content.
+  useEffect(() => {
+    if (isOpen || !isMounted) return undefined;
+    const timer = setTimeout(() => setIsMounted(false), SHEET_ANIMATION_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen, isMounted]);
+
+  if (!isMounted) return null;
+  return (
+    <Portal>
+      <SheetSurface key={openCount} {...props} isOpen={isOpen} />
+    </Portal>
+  );
+};

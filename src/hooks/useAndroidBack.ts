@@ -1,0 +1,22 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled`, Android's back button calls `onBack` instead of navigating. The latest enabled hook wins. */
+export const useAndroidBack = (
+  isEnabled: boolean,
+  onBack: () => void,
+): void => {
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isEnabled]);
+};

@@ -1,0 +1,3 @@
+import { useAppFonts } from './useAppFonts';
+
+export const useLaunch = (): boolean => useAppFonts();
