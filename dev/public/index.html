@@ -1,0 +1,52 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        overflow: hidden;
+        background: #0a0a0a;
+        color-scheme: dark;
+      }
+      #root {
+        display: flex;
+      }
+      /* A phone's scroll indicators take no space. */
+      * {
+        scrollbar-width: none;
+      }
+
+      /*
+       * A desktop browser has no safe area, so these rules pad the element that SafeAreaProvider
+       * measures. The default is a small phone or a tablet.
+       */
+      body > [style*='safe-area-inset'] {
+        padding: var(--safe-area, 20px 0 0) !important;
+      }
+      @media (max-width: 599px) and (min-height: 700px) {
+        body {
+          --safe-area: 47px 0 34px;
+        }
+      }
+      @media (min-width: 600px) and (max-height: 599px) {
+        body {
+          --safe-area: 0 47px 21px;
+        }
+      }
+      @media (min-width: 600px) and (min-height: 600px) {
+        body {
+          --safe-area: 24px 0 20px;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

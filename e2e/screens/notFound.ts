@@ -1,0 +1,5 @@
+import type { Scenario } from '../support/scenario';
+
+export const scenarios: Scenario[] = [
+  { name: 'not-found', path: '/no-such-route' },
+];
