@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { saveFilesToGallery, shareFiles } from '@/actions/exportFiles';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useServices } from '@/hooks/useServices';
+import type { ExportFile } from '@/models/exportFileName';
+import { showToast } from '@/stores/toast.store';
+
+import { showSaveToast, showShareToast } from './exportToasts';
+import { useBatchTask } from './useBatchTask';
+
+/** Both functions copy their files, report their own result and never reject. */
+export interface FileExport {
+  shareFiles: (files: readonly ExportFile[]) => Promise<void>;
+  saveFiles: (files: readonly ExportFile[]) => Promise<void>;
+  /** The progress sheet and the gallery permission prompt, for the screen to render. */
+  exportSheets: ReactElement;
+}
+
+export const useFileExport = (): FileExport => {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { runBatch, progressSheet } = useBatchTask();
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  const closePrompt = (): void => setIsPromptOpen(false);
+
+  const describeBatch = (title: string, files: readonly ExportFile[]) => ({
+    title,
+    totalCount: files.length,
+    isCancellable: files.length > 1,
+  });
+
+  const handleShare: FileExport['shareFiles'] = async (files) => {
+    try {
+      const batch = describeBatch(t('fileExport.preparing'), files);
+      await runBatch(batch, async (options) =>
+        showShareToast(await shareFiles(services, files, options)),
+      );
+    } catch {
+      showToast('error', t('fileExport.shareFailed'));
+    }
+  };
+
+  const handleSave: FileExport['saveFiles'] = async (files) => {
+    try {
+      if (!(await services.gallery.requestPermission())) {
+        setIsPromptOpen(true);
+        return;
+      }
+      const batch = describeBatch(t('fileExport.saving'), files);
+      await runBatch(batch, async (options) =>
+        showSaveToast(await saveFilesToGallery(services, files, options)),
+      );
+    } catch {
+      showToast('error', t('fileExport.saveFailed'));
+    }
+  };
+
+  const openSettings = (): void => {
+    closePrompt();
+    void services.system.openAppSettings();
+  };
+
+  const exportSheets = (
+    <>
+      {progressSheet}
+      <ConfirmSheet
+        isOpen={isPromptOpen}
+        onClose={closePrompt}
+        title={t('fileExport.deniedTitle')}
+        message={t('fileExport.deniedMessage')}
+        actions={[
+          { label: t('common.openSettings'), onPress: openSettings },
+          { label: t('fileExport.notNow'), onPress: closePrompt },
+        ]}
+      />
+    </>
+  );
+
+  return { shareFiles: handleShare, saveFiles: handleSave, exportSheets };
+};

@@ -1,0 +1,92 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { memo, type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { useDateLocale } from '@/hooks/useDateLocale';
+import { formatRelativeDay } from '@/i18n/formatDate';
+import {
+  buildGridItems,
+  computeColumnCount,
+  type GridItem,
+} from '@/models/stripGrid';
+import type { StripSummary } from '@/models/stripSummary';
+
+import { StripTile } from './StripTile';
+
+interface Props {
+  /** In either time order. */
+  summaries: readonly StripSummary[];
+  /** Makes every tile a checkbox. */
+  selectedIds?: ReadonlySet<string>;
+  onPressStrip: (stripId: string) => void;
+  onLongPressStrip?: (stripId: string) => void;
+  /** Points of scrollable space after the last row. */
+  bottomPadding?: number;
+}
+
+/** A virtualised grid under date headers, as wide as the screen's safe area. */
+export const StripGrid = memo(function StripGrid({
+  summaries,
+  selectedIds,
+  onPressStrip,
+  onLongPressStrip,
+  bottomPadding = 16,
+}: Props): ReactElement {
+  const locale = useDateLocale();
+  const { left, right } = useSafeAreaInsets();
+  const columnCount = computeColumnCount(
+    useSafeAreaFrame().width - left - right,
+  );
+  const items = useMemo(
+    () => buildGridItems(summaries, columnCount),
+    [summaries, columnCount],
+  );
+
+  const renderItem: ListRenderItem<GridItem> = ({ item }) =>
+    item.type === 'header' ? (
+      <AppText
+        role="heading"
+        size="sm"
+        weight="bold"
+        color="muted"
+        className="px-5 pb-1 pt-3"
+      >
+        {formatRelativeDay(new Date(item.startsAt), locale)}
+      </AppText>
+    ) : (
+      <View className="flex-row px-3">
+        {item.strips.map((summary, columnIndex) => (
+          // The column index is the key, so that a recycled row reuses its tiles.
+          <View
+            key={columnIndex}
+            className="p-1"
+            style={{ width: `${100 / columnCount}%` }}
+          >
+            <StripTile
+              summary={summary}
+              isSelected={selectedIds?.has(summary.id)}
+              onPress={onPressStrip}
+              onLongPress={onLongPressStrip}
+            />
+          </View>
+        ))}
+      </View>
+    );
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      indicatorStyle="white"
+      contentContainerStyle={{ paddingBottom: bottomPadding }}
+    />
+  );
+});
