@@ -3,7 +3,10 @@ import type { ImageOutput, StoredImage } from './storedImage';
 export interface PickedPhoto {
   /** Null when the system does not report it. */
   name: string | null;
-  /** Transparent pixels become white. Rejects when the photo cannot be decoded or written. */
+  /**
+   * Transparent pixels become white. Rejects when the photo cannot be decoded or written. Call it
+   * once: it deletes the picker's copy.
+   */
   saveAsJpeg: (output: ImageOutput) => Promise<StoredImage>;
 }
 
