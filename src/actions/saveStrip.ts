@@ -53,10 +53,14 @@ const saveDraft = async (
   mode: SaveMode,
 ): Promise<SaveResult> => {
   const { files } = services;
+  const sources = getDraftCellSources(draft);
+  if (!sources.every((source) => source !== null)) {
+    throw new Error(`Draft "${draft.id}" has an empty cell`);
+  }
   const { image, thumbnail, scale } = await exportStrip(
     services,
     draft.design,
-    getDraftCellSources(draft),
+    sources,
     draft.exportOptions,
   );
 

@@ -1,4 +1,5 @@
 export const LIBRARIES_DIRECTORY = 'documents/libraries';
+export const STRIPS_DIRECTORY_NAME = 'strips';
 export const STRIP_RECORD_FILE_NAME = 'strip.json';
 
 export const CURRENT_LIBRARY_KEY = 'currentLibrary';
@@ -8,12 +9,12 @@ export const getLibraryDirectory = (libraryId: number): string =>
   `${LIBRARIES_DIRECTORY}/${libraryId}`;
 
 export const getStripsDirectory = (libraryId: number): string =>
-  `${getLibraryDirectory(libraryId)}/strips`;
+  `${getLibraryDirectory(libraryId)}/${STRIPS_DIRECTORY_NAME}`;
 
 export const getStripDirectory = (libraryId: number, stripId: string): string =>
   `${getStripsDirectory(libraryId)}/${stripId}`;
 
-export const getLibraryKeyPrefix = (libraryId: number): string =>
+const getLibraryKeyPrefix = (libraryId: number): string =>
   `${LIBRARIES_KEY_PREFIX}${libraryId}/`;
 
 export const getStripKey = (libraryId: number, stripId: string): string =>
@@ -36,7 +37,8 @@ export const getStripLocation = (
 export const getLibraryRecordLocation = (
   libraryId: number,
   name: 'settings' | 'stats',
+  libraryDirectory = getLibraryDirectory(libraryId),
 ): RecordLocation => ({
   key: `${getLibraryKeyPrefix(libraryId)}${name}`,
-  path: `${getLibraryDirectory(libraryId)}/${name}.json`,
+  path: `${libraryDirectory}/${name}.json`,
 });

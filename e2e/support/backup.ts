@@ -1,0 +1,14 @@
+import type { Page } from '@playwright/test';
+
+import { captureDownload, type DownloadedFile, pickFiles } from './downloads';
+import { t } from './translate';
+
+export const pressButton = (page: Page, name: string): Promise<void> =>
+  page.getByRole('button', { name, exact: true }).last().click();
+
+/** Creates a backup on the Backup screen and returns the shared zip. Its result sheet stays open. */
+export const downloadBackup = (page: Page): Promise<DownloadedFile> =>
+  captureDownload(page, () => pressButton(page, t('backup.create.action')));
+
+export const pickBackup = (page: Page, file: DownloadedFile): Promise<void> =>
+  pickFiles(page, [file], () => pressButton(page, t('backup.restore.action')));
