@@ -1,4 +1,4 @@
-/** `dispose` is optional because the native `ParagraphBuilder` lacks the method that its type declares. */
+/** `dispose` is optional because the native `ParagraphBuilder` and `MaskFilter` lack it, despite their types. */
 export interface Resource {
   dispose?: () => void;
 }

@@ -1,4 +1,5 @@
 import {
+  FontWeight,
   type SkCanvas,
   Skia,
   type SkParagraph,
@@ -18,8 +19,15 @@ import { fitParagraph } from './fitParagraph';
 /** A brand mark, the same in every language. */
 const WATERMARK_TEXT = 'Four Cut';
 
-/** Fractions of the caption area's height. The three fonts look equally large at these sizes. */
-const CAPTION_FONT_SIZES = { 0: 0.28, 1: 0.31, 2: 0.42 };
+/**
+ * Sizes are fractions of the caption area's height, at which the three fonts look equally large.
+ * The weight selects a matching fallback font; a bold one would thicken the CJK handwriting.
+ */
+const CAPTION_STYLES = {
+  0: { size: 0.28, weight: FontWeight.Bold },
+  1: { size: 0.31, weight: FontWeight.Medium },
+  2: { size: 0.42, weight: FontWeight.Normal },
+};
 const WATERMARK_FONT_SIZE = 0.13;
 const WATERMARK_LETTER_SPACING = 0.012;
 
@@ -72,10 +80,12 @@ const createParagraphs = (
 
   const text = getCaptionText(design.caption);
   if (text) {
+    const { size, weight } = CAPTION_STYLES[fonts.font];
     const style = {
       color,
       fontFamilies: fonts.families,
-      fontSize: height * CAPTION_FONT_SIZES[fonts.font],
+      fontSize: height * size,
+      fontStyle: { weight },
       locale: fonts.locale,
     };
     paragraphs.unshift(fitParagraph(track, { text, style, provider, box }));

@@ -14,28 +14,35 @@ import { computeCropRect, DEFAULT_CROP } from '@/models/crop';
 import type { FilterId } from '@/models/filter';
 
 import { createShaderPaint } from './createPaint';
+import { createToneFilter } from './createToneFilter';
 import { runWithDisposal, type Track } from './disposal';
 import { FILTER_RECIPES } from './filterRecipes';
 import { getImageRect } from './readPixels';
 import { renderImage } from './renderImage';
-import { createToneShader } from './toneShader';
 
 // Lengths are fractions of the photo's diagonal, so a filter looks the same at every resolution.
-const BLUR_SIGMA = 0.009;
-const GRAIN_SIZE = 0.004;
+const GLOW_SIGMA = 0.011;
+const GRAIN_SIZE = 0.0031;
 const VIGNETTE_RADII = { inner: 0.22, outer: 0.54 };
-
-/** Turns the red channel of the noise into opaque grey. */
-// prettier-ignore
-const GRAIN_COLOR_MATRIX = [
-  1, 0, 0, 0, 0,
-  1, 0, 0, 0, 0,
-  1, 0, 0, 0, 0,
-  0, 0, 0, 0, 1,
-];
 
 const getDiagonal = ({ width, height }: Size): number =>
   Math.hypot(width, height);
+
+const createGlowPaint = (
+  track: Track,
+  rect: Rect,
+  opacity: number,
+): SkPaint => {
+  const sigma = GLOW_SIGMA * getDiagonal(rect);
+  const paint = track(Skia.Paint());
+  paint.setImageFilter(
+    track(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal)),
+  );
+  // Lighten fills pores and lines and keeps highlights, as a soft-focus lens does.
+  paint.setBlendMode(BlendMode.Lighten);
+  paint.setAlphaf(opacity);
+  return paint;
+};
 
 const createVignettePaint = (
   track: Track,
@@ -62,14 +69,24 @@ const createGrainPaint = (
 ): SkPaint => {
   const frequency = 1 / (GRAIN_SIZE * getDiagonal(rect));
   const noise = Skia.Shader.MakeFractalNoise(frequency, frequency, 1, 0, 0, 0);
+  // The noise is random in all four channels. This keeps its red channel, as grey.
+  // prettier-ignore
+  const greyFilter = Skia.ColorFilter.MakeMatrix([
+    1, 0, 0, 0, 0,
+    1, 0, 0, 0, 0,
+    1, 0, 0, 0, 0,
+    0, 0, 0, 0, opacity,
+  ]);
   const paint = createShaderPaint(track, noise);
-  const matrix = [...GRAIN_COLOR_MATRIX.slice(0, 19), opacity];
-  paint.setColorFilter(track(Skia.ColorFilter.MakeMatrix(matrix)));
+  paint.setColorFilter(track(greyFilter));
   paint.setBlendMode(BlendMode.Overlay);
   return paint;
 };
 
-/** Fills `rect` with `image` through the filter. An image of another aspect ratio is cropped. */
+/**
+ * Fills `rect` with `image` through the filter, and crops an image of another aspect ratio.
+ * The caller clips to `rect`, because the glow spreads past it.
+ */
 export const drawPhoto = (
   canvas: SkCanvas,
   image: SkImage,
@@ -78,56 +95,28 @@ export const drawPhoto = (
 ): void =>
   runWithDisposal((track) => {
     const sourceRect = computeCropRect(getImageRect(image), rect, DEFAULT_CROP);
-    if (filterId === 'none') {
+    const drawImage = (paint: SkPaint): void =>
       canvas.drawImageRectOptions(
         image,
         sourceRect,
         rect,
         FilterMode.Linear,
         MipmapMode.Linear,
+        paint,
       );
+
+    const paint = track(Skia.Paint());
+    if (filterId === 'none') {
+      drawImage(paint);
       return;
     }
-    const recipe = FILTER_RECIPES[filterId];
-    const scale = rect.width / sourceRect.width;
-    canvas.save();
-    canvas.translate(rect.x, rect.y);
-    canvas.scale(scale, scale);
-    canvas.translate(-sourceRect.x, -sourceRect.y);
-    const photoShader = track(
-      image.makeShaderOptions(
-        TileMode.Clamp,
-        TileMode.Clamp,
-        FilterMode.Linear,
-        MipmapMode.Linear,
-      ),
-    );
-    const paint = createShaderPaint(
-      track,
-      createToneShader(photoShader, recipe),
-    );
-    canvas.drawRect(sourceRect, paint);
-    if (recipe.blur) {
-      const sigma = BLUR_SIGMA * getDiagonal(sourceRect);
-      paint.setImageFilter(
-        track(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal)),
-      );
-      paint.setAlphaf(recipe.blur);
-      canvas.drawRect(sourceRect, paint);
-    }
-    if (recipe.vignette) {
-      canvas.drawRect(
-        sourceRect,
-        createVignettePaint(track, sourceRect, recipe.vignette),
-      );
-    }
-    if (recipe.grain) {
-      canvas.drawRect(
-        sourceRect,
-        createGrainPaint(track, sourceRect, recipe.grain),
-      );
-    }
-    canvas.restore();
+    const { glow, vignette, grain, ...tone } = FILTER_RECIPES[filterId];
+    paint.setColorFilter(createToneFilter(track, tone));
+    drawImage(paint);
+    if (glow) drawImage(createGlowPaint(track, rect, glow));
+    if (vignette)
+      canvas.drawRect(rect, createVignettePaint(track, rect, vignette));
+    if (grain) canvas.drawRect(rect, createGrainPaint(track, rect, grain));
   });
 
 /** Returns a filtered copy of `image`, which the caller disposes. */

@@ -8,6 +8,7 @@ import { computeStripGeometry } from '@/models/stripGeometry';
 import { drawCaption } from './drawCaption';
 import { drawFrame } from './drawFrame';
 import { drawPhoto } from './drawPhoto';
+import { drawSticker } from './drawSticker';
 import type { StripAssets } from './loadStripAssets';
 
 /** Translucent grey shows on both light and dark frames. */
@@ -34,7 +35,7 @@ const clipRoundedRect = (canvas: SkCanvas, rect: Rect, radius: number): void =>
  */
 export const drawStrip = (
   canvas: SkCanvas,
-  { design, assets, bleedRect }: StripScene,
+  { design, assets, bleedRect, hiddenStickerIndex }: StripScene,
 ): void => {
   const geometry = computeStripGeometry(design);
   const { width, height, cellRects } = geometry;
@@ -54,5 +55,8 @@ export const drawStrip = (
   });
 
   drawCaption(canvas, { design, geometry, fonts: assets.fonts });
+  design.stickers.forEach((sticker, index) => {
+    if (index !== hiddenStickerIndex) drawSticker(canvas, sticker, geometry);
+  });
   canvas.restore();
 };

@@ -1,4 +1,4 @@
-import { Skia, type SkImage } from '@shopify/react-native-skia';
+import { type SkImage } from '@shopify/react-native-skia';
 
 import { limitLongestEdge } from '@/helpers/rect';
 import { scaleSize } from '@/helpers/scaleSize';
@@ -68,7 +68,7 @@ const encodeThumbnail = (stripImage: SkImage, design: Design): EncodedImage =>
         height,
       });
       canvas.restore();
-      canvas.drawImage(smallImage, 0, 0, track(Skia.Paint()));
+      canvas.drawImage(smallImage, 0, 0);
     });
     return encodeImage(track(opaqueImage), 'jpg');
   });
