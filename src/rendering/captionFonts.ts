@@ -13,7 +13,7 @@ import { detectCjkLanguages } from '@/models/cjkLanguage';
 import type { Services } from '@/services/services';
 
 import { createSkiaData } from './createSkiaData';
-import { runWithDisposal } from './disposal';
+import { runWithDisposal } from '@/helpers/disposal';
 
 /** Asset modules by family name, in order of preference. */
 type FontModules = Record<string, number>;

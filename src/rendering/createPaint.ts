@@ -1,6 +1,6 @@
 import { Skia, type SkPaint, type SkShader } from '@shopify/react-native-skia';
 
-import type { Track } from './disposal';
+import type { Track } from '@/helpers/disposal';
 
 /** Returns an anti-aliased fill paint. `color` is a CSS colour. */
 export const createColorPaint = (track: Track, color: string): SkPaint => {

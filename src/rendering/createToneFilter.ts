@@ -4,7 +4,7 @@ import {
   Skia,
 } from '@shopify/react-native-skia';
 
-import type { Track } from './disposal';
+import type { Track } from '@/helpers/disposal';
 import type { FilterRecipe, Rgb } from './filterRecipes';
 
 /** Red weighs more than in Rec. 709, which keeps dark skin from turning muddy in greyscale. */

@@ -13,7 +13,7 @@ import { chooseInkColor } from '@/models/inkColor';
 import { isLandscape, type StripGeometry } from '@/models/stripGeometry';
 
 import { type CaptionFonts, WATERMARK_FAMILY } from './captionFonts';
-import { runWithDisposal, type Track } from './disposal';
+import { runWithDisposal, type Track } from '@/helpers/disposal';
 import { fitParagraph } from './fitParagraph';
 
 /** A brand mark, the same in every language. */

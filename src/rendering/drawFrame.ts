@@ -8,7 +8,7 @@ import {
 } from '@/models/stripGeometry';
 
 import { createColorPaint, createShaderPaint } from './createPaint';
-import { runWithDisposal } from './disposal';
+import { runWithDisposal } from '@/helpers/disposal';
 
 /** The duotone split crosses the strip's centre and rises to the right by this slope. */
 const DUOTONE_SLOPE = 0.24;

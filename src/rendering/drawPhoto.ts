@@ -15,7 +15,7 @@ import type { FilterId } from '@/models/filter';
 
 import { createShaderPaint } from './createPaint';
 import { createToneFilter } from './createToneFilter';
-import { runWithDisposal, type Track } from './disposal';
+import { runWithDisposal, type Track } from '@/helpers/disposal';
 import { FILTER_RECIPES } from './filterRecipes';
 import { getImageRect } from './readPixels';
 import { renderImage } from './renderImage';

@@ -12,7 +12,7 @@ import { getGlyph } from '@/models/stickers/catalog';
 import { GLYPH_VIEWBOX_SIZE, type GlyphLayer } from '@/models/stickers/glyph';
 
 import { createColorPaint } from './createPaint';
-import { runWithDisposal } from './disposal';
+import { runWithDisposal } from '@/helpers/disposal';
 
 const drawLayer = (
   canvas: SkCanvas,

@@ -8,7 +8,7 @@ import type { Design, ExportOptions } from '@/models/design';
 import { resolveFrame } from '@/models/frame';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
-import { runWithDisposal, runWithDisposalAsync } from './disposal';
+import { runWithDisposal, runWithDisposalAsync } from '@/helpers/disposal';
 import { drawFrame } from './drawFrame';
 import { drawStrip } from './drawStrip';
 import { BASE_DPI, type EncodedImage, encodeImage } from './encodeImage';

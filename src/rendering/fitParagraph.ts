@@ -8,7 +8,7 @@ import {
 
 import type { Size } from '@/helpers/rect';
 
-import type { Track } from './disposal';
+import type { Track } from '@/helpers/disposal';
 
 const LINE_HEIGHT = 1.2;
 const MAX_LINE_COUNT = 2;

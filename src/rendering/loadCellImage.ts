@@ -7,7 +7,7 @@ import { computeCropRect } from '@/models/crop';
 import type { Services } from '@/services/services';
 
 import { createSkiaData } from './createSkiaData';
-import { runWithDisposal } from './disposal';
+import { runWithDisposal } from '@/helpers/disposal';
 import { getImageRect, readPixels } from './readPixels';
 import { resizeImage } from './resizeImage';
 

@@ -5,7 +5,7 @@ import type { CellSource } from '@/models/cellSource';
 import type { FilterId } from '@/models/filter';
 import type { Services } from '@/services/services';
 
-import { runWithDisposalAsync } from './disposal';
+import { runWithDisposalAsync } from '@/helpers/disposal';
 import { renderFilteredImage } from './drawPhoto';
 import { loadCellImage } from './loadCellImage';
 

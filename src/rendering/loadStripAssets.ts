@@ -8,7 +8,7 @@ import type { Services } from '@/services/services';
 
 import { type CaptionFonts, loadCaptionFonts } from './captionFonts';
 import { acquireCellImage } from './cellImageCache';
-import { createDisposalScope } from './disposal';
+import { createDisposalScope } from '@/helpers/disposal';
 
 export type RenderingServices = Pick<Services, 'files' | 'fonts'>;
 

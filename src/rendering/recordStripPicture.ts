@@ -3,7 +3,7 @@ import { Skia, type SkPicture } from '@shopify/react-native-skia';
 import type { Size } from '@/helpers/rect';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
-import { runWithDisposal } from './disposal';
+import { runWithDisposal } from '@/helpers/disposal';
 import { drawStrip, type StripScene } from './drawStrip';
 
 /**

@@ -5,7 +5,7 @@ import type { CellSource } from '@/models/cellSource';
 import { FILTER_IDS, type FilterId } from '@/models/filter';
 import type { Services } from '@/services/services';
 
-import { runWithDisposal, runWithDisposalAsync } from './disposal';
+import { runWithDisposal, runWithDisposalAsync } from '@/helpers/disposal';
 import { renderFilteredImage } from './drawPhoto';
 import { JPEG_QUALITY } from './encodeImage';
 import { loadCellImage } from './loadCellImage';

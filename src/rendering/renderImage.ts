@@ -2,7 +2,7 @@ import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
 
 import type { Size } from '@/helpers/rect';
 
-import { runWithDisposal } from './disposal';
+import { runWithDisposal } from '@/helpers/disposal';
 
 /**
  * Draws on a transparent surface of `size`, in whole pixels, and returns an image that the caller

@@ -9,7 +9,7 @@ import { getStoryColors } from '@/models/storyColors';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
 import { createColorPaint } from './createPaint';
-import { runWithDisposal, runWithDisposalAsync } from './disposal';
+import { runWithDisposal, runWithDisposalAsync } from '@/helpers/disposal';
 import { drawGradient, drawSlantedHalf } from './drawFrame';
 import { drawStrip } from './drawStrip';
 import { type EncodedImage, encodeImage } from './encodeImage';

@@ -6,7 +6,7 @@ import {
 
 import type { Rect, Size } from '@/helpers/rect';
 
-import { runWithDisposal } from './disposal';
+import { runWithDisposal } from '@/helpers/disposal';
 import { getImageRect } from './readPixels';
 import { renderImage } from './renderImage';
 
