@@ -2,8 +2,10 @@ import { i18n } from './i18n';
 
 const DATE_STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
-  dayWithWeekday: { weekday: 'long', month: 'long', day: 'numeric' },
-  dayWithYear: { year: 'numeric', month: 'long', day: 'numeric' },
+  longDay: { weekday: 'long', month: 'long', day: 'numeric' },
+  longDayWithYear: { year: 'numeric', month: 'long', day: 'numeric' },
+  shortDay: { weekday: 'short', month: 'short', day: 'numeric' },
+  shortDayWithYear: { year: 'numeric', month: 'short', day: 'numeric' },
   dayWithTime: {
     year: 'numeric',
     month: 'long',
@@ -31,7 +33,11 @@ export const formatDate = (
 };
 
 /** Returns "Today", "Yesterday" or the local date, with its year when that is not the current one. */
-export const formatRelativeDay = (date: Date, locale: string): string => {
+export const formatRelativeDay = (
+  date: Date,
+  locale: string,
+  length: 'long' | 'short' = 'long',
+): string => {
   const today = new Date();
   const yesterday = new Date(today);
   yesterday.setDate(today.getDate() - 1);
@@ -45,7 +51,7 @@ export const formatRelativeDay = (date: Date, locale: string): string => {
   const isCurrentYear = date.getFullYear() === today.getFullYear();
   return formatDate(
     date,
-    isCurrentYear ? 'dayWithWeekday' : 'dayWithYear',
+    isCurrentYear ? `${length}Day` : `${length}DayWithYear`,
     locale,
   );
 };

@@ -51,7 +51,11 @@ export const useBatchTask = (): BatchTask => {
       // A share task continues after its last item, while the system's sheet is open.
       isOpen={completedCount < totalCount}
       title={visibleBatch?.title ?? ''}
-      message={t('fileExport.progress', { completedCount, totalCount })}
+      message={
+        totalCount > 1
+          ? t('fileExport.progress', { completedCount, totalCount })
+          : undefined
+      }
       fraction={completedCount / Math.max(totalCount, 1)}
       onCancel={
         visibleBatch?.isCancellable

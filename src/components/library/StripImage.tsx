@@ -7,15 +7,20 @@ import { useServices } from '@/hooks/useServices';
 interface Props extends Pick<ImageProps, 'allowDownscaling' | 'onLoad'> {
   stripId: string;
   filePath: string;
+  /** Omit it when the parent carries the label. */
+  label?: string;
   /** Replaces the image when its file is missing or cannot be decoded. */
-  fallback: ReactElement;
+  fallback?: ReactElement;
+  onError?: () => void;
 }
 
-/** One file of a saved strip, as large as fits in its parent. The parent carries the label. */
+/** One file of a saved strip, as large as fits in its parent. */
 export const StripImage = ({
   stripId,
   filePath,
+  label,
   fallback,
+  onError,
   ...imageProps
 }: Props): ReactElement => {
   const { files } = useServices();
@@ -23,16 +28,19 @@ export const StripImage = ({
   // A recycled list item receives another strip, so the failure is tied to its URI.
   const [failedUri, setFailedUri] = useState<string | null>(null);
 
-  if (uri === failedUri) return fallback;
+  if (fallback && uri === failedUri) return fallback;
   return (
     <Image
-      aria-hidden
-      alt=""
+      accessible={label !== undefined}
+      accessibilityLabel={label ?? ''}
       source={{ uri }}
       recyclingKey={uri}
       cachePolicy="memory"
       contentFit="contain"
-      onError={() => setFailedUri(uri)}
+      onError={() => {
+        setFailedUri(uri);
+        onError?.();
+      }}
       style={{ flex: 1 }}
       {...imageProps}
     />

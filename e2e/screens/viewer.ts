@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test';
+
+import type { Scenario } from '../support/scenario';
+import { t } from '../support/translate';
+
+const NOTE =
+  'First snow, after the noodle place. We missed the last train and found a photo booth instead.';
+
+const openMenu = (page: Page): Promise<void> =>
+  page.getByRole('button', { name: t('viewer.more') }).click();
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'viewer-strip',
+    path: '/viewer/sample-1',
+    strips: [{ favourite: true, note: NOTE }, {}],
+    truncatedText: /First snow/,
+    prepare: ({ page }) => page.getByText(NOTE).waitFor(),
+  },
+  {
+    name: 'viewer-note-editor',
+    path: '/viewer/sample-1',
+    strips: [{ layoutId: 'grid4' }],
+    prepare: ({ page }) =>
+      page.getByRole('button', { name: t('note.add') }).click(),
+  },
+  {
+    name: 'viewer-note-unsaved',
+    path: '/viewer/sample-1',
+    strips: [{ layoutId: 'wide2' }, {}],
+    truncatedText: /First snow/,
+    prepare: async ({ page, app }) => {
+      await app.addFault({ operation: 'write', effect: 'failAlways' });
+      await page.getByRole('button', { name: t('note.add') }).click();
+      await page.getByRole('textbox').fill(NOTE);
+      await page.getByRole('button', { name: t('common.done') }).click();
+      await page.getByText(t('note.unsaved')).waitFor();
+    },
+  },
+  {
+    name: 'viewer-more',
+    path: '/viewer/sample-1',
+    strips: 1,
+    prepare: async ({ page }) => {
+      await openMenu(page);
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'viewer-story',
+    path: '/viewer/sample-1',
+    strips: 1,
+    prepare: async ({ page }) => {
+      await openMenu(page);
+      await page.getByRole('button', { name: t('story.title') }).click();
+      await page.getByRole('img', { name: t('story.preview') }).waitFor();
+    },
+  },
+  {
+    name: 'viewer-gallery-denied',
+    path: '/viewer/sample-1',
+    strips: 1,
+    device: { isGalleryAllowed: false },
+    prepare: async ({ page }) => {
+      await page.getByRole('button', { name: t('common.save') }).click();
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'viewer-missing-file',
+    strips: 1,
+    prepare: async ({ page, app }) => {
+      await app.callControl(
+        'deleteFile',
+        'documents/libraries/1/strips/sample-1',
+      );
+      await app.navigate('/viewer/sample-1');
+      await page.getByText(t('viewer.missingTitle')).waitFor();
+    },
+  },
+  {
+    name: 'viewer-not-found',
+    path: '/viewer/unknown',
+    prepare: ({ page }) => page.getByText(t('viewer.notFoundTitle')).waitFor(),
+  },
+];

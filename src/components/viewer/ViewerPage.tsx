@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { StripImage } from '@/components/library/StripImage';
+import { computeContainedRect, type Size } from '@/helpers/rect';
+import type { StripSummary } from '@/models/stripSummary';
+
+import { PrinterMotion } from './PrinterMotion';
+
+interface Props {
+  summary: StripSummary;
+  /** The space that the strip may fill. */
+  maxSize: Size;
+  label: string;
+  /** False for the neighbours, which screen readers skip. */
+  isCurrent: boolean;
+  /** Plays the printer motion once the image has loaded. */
+  isPrinting: boolean;
+  onPrinted: () => void;
+}
+
+const MissingFile = (): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <View className="max-w-72 items-center gap-2">
+      <View className="mb-2 size-20 items-center justify-center rounded-full bg-control">
+        <Icon name="image-off-outline" size={36} color="accent" />
+      </View>
+      <AppText
+        role="heading"
+        size="lg"
+        weight="extrabold"
+        className="text-center"
+      >
+        {t('viewer.missingTitle')}
+      </AppText>
+      <AppText color="muted" className="text-center">
+        {t('viewer.missingMessage')}
+      </AppText>
+    </View>
+  );
+};
+
+export const ViewerPage = ({
+  summary,
+  maxSize,
+  label,
+  isCurrent,
+  isPrinting,
+  onPrinted,
+}: Props): ReactElement => {
+  const [imageStatus, setImageStatus] = useState<
+    'loading' | 'loaded' | 'failed'
+  >('loading');
+  const { width, height } = computeContainedRect(summary, maxSize);
+  const printingPhase = imageStatus === 'loaded' ? 'printing' : 'waiting';
+
+  return (
+    <View aria-hidden={!isCurrent}>
+      {imageStatus === 'failed' ? (
+        <MissingFile />
+      ) : (
+        <PrinterMotion
+          size={{ width, height }}
+          phase={isPrinting ? printingPhase : 'done'}
+          onPrinted={onPrinted}
+        >
+          <StripImage
+            stripId={summary.id}
+            filePath={summary.filePath}
+            label={label}
+            // Zooming needs every pixel.
+            allowDownscaling={false}
+            onLoad={() => setImageStatus('loaded')}
+            onError={() => setImageStatus('failed')}
+          />
+        </PrinterMotion>
+      )}
+    </View>
+  );
+};
