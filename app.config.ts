@@ -95,7 +95,6 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/withAsyncStorageSize', { sizeMb: 512 }],
-    './plugins/withOptionalCamera',
     './plugins/withoutICloudBackup',
     './plugins/withReleasePermissions',
   ],
