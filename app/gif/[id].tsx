@@ -1,0 +1,1 @@
+export { GifScreen as default } from '@/screens/GifScreen';

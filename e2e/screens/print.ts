@@ -1,0 +1,61 @@
+import type { Page } from '@playwright/test';
+
+import type { Scenario } from '../support/scenario';
+import { t } from '../support/translate';
+
+const getPrintPath = (stripCount: number): string =>
+  `/print?ids=${Array.from({ length: stripCount }, (_, index) => `sample-${index + 1}`)}`;
+
+const waitForSheet = (page: Page, position = 1): Promise<void> =>
+  page
+    .getByRole('img', { name: t('print.preview', { position }) })
+    .and(page.locator(':not([aria-busy=true])'))
+    .waitFor();
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'print-two-strips',
+    path: getPrintPath(2),
+    strips: [{}, { layoutId: 'strip4', frameId: 'black', filterId: 'mono' }],
+    prepare: ({ page }) => waitForSheet(page),
+  },
+  {
+    name: 'print-several-sheets',
+    path: getPrintPath(6),
+    strips: 6,
+    prepare: async ({ page }) => {
+      await page.getByRole('radio', { name: '4' }).click();
+      await page.getByRole('switch', { name: t('print.cutMarks') }).click();
+      await page.getByRole('button', { name: t('print.next') }).click();
+      await waitForSheet(page, 2);
+    },
+  },
+  {
+    name: 'print-picker',
+    path: getPrintPath(2),
+    strips: 5,
+    prepare: async ({ page }) => {
+      await page.getByRole('button', { name: t('print.chooseStrips') }).click();
+      await page.getByRole('checkbox').first().waitFor();
+    },
+  },
+  {
+    name: 'print-unreadable',
+    strips: 1,
+    prepare: async ({ page, app }) => {
+      await app.addFault({
+        operation: 'read',
+        effect: 'failAlways',
+        target: 'cut-',
+      });
+      await app.navigate(getPrintPath(1));
+      await page.getByRole('button', { name: t('print.remove') }).waitFor();
+    },
+  },
+  {
+    name: 'print-nothing-picked',
+    path: '/print',
+    strips: 1,
+    prepare: ({ page }) => page.getByText(t('print.emptyTitle')).waitFor(),
+  },
+];

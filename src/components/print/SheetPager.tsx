@@ -1,0 +1,132 @@
+import { Mutex } from 'async-mutex';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type ListRenderItem, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { clamp } from '@/helpers/clamp';
+import { useElementSize } from '@/hooks/useElementSize';
+
+import { SheetPreview } from './SheetPreview';
+
+/** The space around a sheet in its page, in points. */
+const PAGE_PADDING = { x: 16, y: 2 };
+
+/** The current sheet and one on each side hold images; the others are unmounted. */
+const MOUNTED_PAGE_COUNT = 3;
+
+interface Props {
+  /** The strip id of each tile of each sheet. */
+  sheets: readonly (readonly string[])[];
+  hasCutMarks: boolean;
+  onRemoveStrip: (stripId: string) => void;
+}
+
+/** The sheets side by side, paged by a swipe or by the buttons under them. */
+export const SheetPager = ({
+  sheets,
+  hasCutMarks,
+  onRemoveStrip,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const listRef = useRef<FlatList<readonly string[]>>(null);
+  const [pageSize, handleLayout] = useElementSize();
+  const [renderMutex] = useState(() => new Mutex());
+  const [storedIndex, setSheetIndex] = useState(0);
+  const lastIndex = sheets.length - 1;
+  const sheetIndex = clamp(storedIndex, 0, lastIndex);
+  const hasSeveralSheets = sheets.length > 1;
+
+  const showSheet = (index: number): void => {
+    setSheetIndex(index);
+    listRef.current?.scrollToIndex({ index, animated: false });
+  };
+
+  const renderPage: ListRenderItem<readonly string[]> = ({ item, index }) =>
+    pageSize && (
+      <View
+        aria-hidden={index !== sheetIndex}
+        className="items-center justify-center px-4"
+        style={pageSize}
+      >
+        <SheetPreview
+          stripIds={item}
+          position={index + 1}
+          hasCutMarks={hasCutMarks}
+          maxSize={{
+            width: pageSize.width - 2 * PAGE_PADDING.x,
+            height: pageSize.height - 2 * PAGE_PADDING.y,
+          }}
+          renderMutex={renderMutex}
+          onRemoveStrip={onRemoveStrip}
+        />
+      </View>
+    );
+
+  return (
+    <View className="flex-1 pb-1">
+      <View className="flex-1" onLayout={handleLayout}>
+        {pageSize && (
+          <FlatList
+            // A new width or page count invalidates the scroll offset.
+            key={`${pageSize.width}:${sheets.length}`}
+            ref={listRef}
+            horizontal
+            pagingEnabled
+            scrollEnabled={hasSeveralSheets}
+            showsHorizontalScrollIndicator={false}
+            data={sheets}
+            renderItem={renderPage}
+            keyExtractor={(stripIds) => stripIds.join()}
+            getItemLayout={(_, index) => ({
+              index,
+              length: pageSize.width,
+              offset: index * pageSize.width,
+            })}
+            initialScrollIndex={sheetIndex}
+            initialNumToRender={1}
+            windowSize={MOUNTED_PAGE_COUNT}
+            onScroll={({ nativeEvent }) =>
+              setSheetIndex(
+                Math.round(nativeEvent.contentOffset.x / pageSize.width),
+              )
+            }
+            className="absolute inset-0"
+          />
+        )}
+      </View>
+      <View className="flex-row items-center justify-center gap-4 px-4 py-1.5">
+        {hasSeveralSheets && (
+          <IconButton
+            icon="chevron-left"
+            label={t('print.previous')}
+            disabled={sheetIndex === 0}
+            onPress={() => showSheet(sheetIndex - 1)}
+          />
+        )}
+        <View className="min-w-32 shrink items-center">
+          {hasSeveralSheets && (
+            <AppText aria-live="polite" size="sm" weight="bold">
+              {t('print.position', {
+                position: sheetIndex + 1,
+                totalCount: sheets.length,
+              })}
+            </AppText>
+          )}
+          <AppText size="xs" color="muted" className="text-center">
+            {t('print.format')}
+          </AppText>
+        </View>
+        {hasSeveralSheets && (
+          <IconButton
+            icon="chevron-right"
+            label={t('print.next')}
+            disabled={sheetIndex === lastIndex}
+            onPress={() => showSheet(sheetIndex + 1)}
+          />
+        )}
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,57 @@
+import { useEffect, useState } from 'react';
+
+import { getStripCellSources } from '@/actions/stripPaths';
+import { runWithDisposalAsync } from '@/helpers/disposal';
+import type { FilterId } from '@/models/filter';
+import { computeGifSize } from '@/models/gif';
+import type { Strip } from '@/models/strip';
+import { encodeDataUri } from '@/rendering/encodeDataUri';
+import { loadFilteredImage } from '@/rendering/loadFilteredImage';
+
+import { useServices } from './useServices';
+
+interface GifPreviewFrames {
+  /** In cut order. The list grows as cuts load, and a new filter replaces its entries one by one. */
+  uris: readonly string[];
+  hasFailed: boolean;
+  retry: () => void;
+}
+
+/** Renders each cut as the GIF shows it, without the cost of a palette. */
+export const useGifPreviewFrames = (
+  strip: Strip,
+  filterId: FilterId,
+): GifPreviewFrames => {
+  const services = useServices();
+  const [uris, setUris] = useState<readonly string[]>([]);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    if (hasFailed) return undefined;
+    let isCurrent = true;
+    const size = computeGifSize(strip.layoutId);
+
+    const loadFrames = async (): Promise<void> => {
+      for (const [index, source] of getStripCellSources(strip).entries()) {
+        const uri = await runWithDisposalAsync(async (track) =>
+          encodeDataUri(
+            track(await loadFilteredImage(services, source, size, filterId)),
+          ),
+        );
+        if (!isCurrent) return;
+        setUris((previousUris) => [
+          ...previousUris.slice(0, index),
+          uri,
+          ...previousUris.slice(index + 1),
+        ]);
+      }
+    };
+
+    loadFrames().catch(() => isCurrent && setHasFailed(true));
+    return () => {
+      isCurrent = false;
+    };
+  }, [services, strip, filterId, hasFailed]);
+
+  return { uris, hasFailed, retry: () => setHasFailed(false) };
+};

@@ -1,0 +1,69 @@
+import type { Mutex } from 'async-mutex';
+import { useEffect, useState } from 'react';
+
+import { loadPrintTiles, loadTileImage } from '@/actions/print/loadPrintTiles';
+import { runWithDisposalAsync } from '@/helpers/disposal';
+import type { PrintTile } from '@/models/printTile';
+import type { Strip } from '@/models/strip';
+import { encodeDataUri } from '@/rendering/encodeDataUri';
+
+import { useServices } from './useServices';
+
+/** 720 × 1080 pixels for a sheet, about its size on a phone's screen. */
+const PREVIEW_RESOLUTION = 0.6;
+
+interface PrintPreview {
+  /** Empty until the records are read. */
+  tiles: readonly PrintTile<Strip>[];
+  /** Grows by one strip at a time. */
+  uriByStripId: ReadonlyMap<string, string>;
+  failure: { error: unknown } | null;
+  retry: () => void;
+}
+
+/**
+ * Renders the tiles of one sheet. `stripIds` is read once, so key the component by it.
+ * Sheets that share `mutex` render in turn, and so do not slow the visible one.
+ */
+export const usePrintPreview = (
+  stripIds: readonly string[],
+  mutex: Mutex,
+): PrintPreview => {
+  const services = useServices();
+  const [initialStripIds] = useState(stripIds);
+  const [tiles, setTiles] = useState<PrintPreview['tiles']>([]);
+  const [uriByStripId, setUriByStripId] = useState(new Map<string, string>());
+  const [failure, setFailure] = useState<PrintPreview['failure']>(null);
+
+  useEffect(() => {
+    if (failure) return undefined;
+    let isCurrent = true;
+
+    const renderTiles = async (): Promise<void> => {
+      if (!isCurrent) return;
+      const loadedTiles = await loadPrintTiles(services, initialStripIds);
+      setTiles(loadedTiles);
+      const uris = new Map<string, string>();
+      for (const tile of loadedTiles) {
+        if (!isCurrent) return;
+        if (uris.has(tile.strip.id)) continue;
+        const uri = await runWithDisposalAsync(async (track) =>
+          encodeDataUri(
+            track(await loadTileImage(services, tile, PREVIEW_RESOLUTION)),
+          ),
+        );
+        uris.set(tile.strip.id, uri);
+        setUriByStripId(new Map(uris));
+      }
+    };
+
+    mutex
+      .runExclusive(renderTiles)
+      .catch((error: unknown) => isCurrent && setFailure({ error }));
+    return () => {
+      isCurrent = false;
+    };
+  }, [services, initialStripIds, mutex, failure]);
+
+  return { tiles, uriByStripId, failure, retry: () => setFailure(null) };
+};
