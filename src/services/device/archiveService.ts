@@ -1,0 +1,80 @@
+import {
+  cancel,
+  listContents,
+  NO_COMPRESSION,
+  subscribe,
+  unzip,
+  zip,
+} from 'react-native-zip-archive';
+
+import type { ArchiveService, ArchiveTaskOptions } from '../archive.service';
+import { getAbsolutePath, getParentPath } from './filePaths';
+import { fileService } from './fileService';
+
+const throwIfAborted = (signal?: AbortSignal): void => {
+  if (signal?.aborted) throw new Error('The archive task was aborted');
+};
+
+/** The library has one progress event and one cancel flag, so tasks must not overlap. */
+const runArchiveTask = async (
+  startTask: () => Promise<unknown>,
+  { signal, onProgress }: ArchiveTaskOptions,
+): Promise<void> => {
+  throwIfAborted(signal);
+
+  // An event comes for every entry, and a failing task reports 0.
+  let reportedPercent = 0;
+  const subscription = subscribe(({ progress }) => {
+    const percent = Math.floor(progress * 100);
+    if (percent > reportedPercent) {
+      reportedPercent = percent;
+      onProgress?.(percent / 100);
+    }
+  });
+  // The library's own `signal` option rejects at once, while the native task is still writing.
+  const cancelTask = (): void => void cancel();
+  signal?.addEventListener('abort', cancelTask);
+
+  try {
+    await startTask();
+    throwIfAborted(signal);
+  } finally {
+    signal?.removeEventListener('abort', cancelTask);
+    subscription.remove();
+  }
+};
+
+export const archiveService: ArchiveService = {
+  createZip: async ({ filePath, directoryPath }, zipPath, options) => {
+    // Android would append to an existing zip.
+    if (await fileService.exists(zipPath)) {
+      throw new Error(`Cannot create "${zipPath}": it exists`);
+    }
+    await fileService.createDirectory(getParentPath(zipPath));
+    // The directory goes first: Android divides progress by the number of entries seen so far.
+    const sources = [directoryPath, filePath].map(getAbsolutePath);
+    await runArchiveTask(
+      () => zip(sources, getAbsolutePath(zipPath), NO_COMPRESSION),
+      options,
+    );
+  },
+
+  listEntries: async (zipPath) => {
+    const entries = await listContents(getAbsolutePath(zipPath));
+    return entries.map(({ path, size, isDirectory }) => ({
+      path,
+      byteCount: size,
+      isDirectory,
+    }));
+  },
+
+  // zip4j (Android) and minizip (iOS) each compare an entry's CRC after reading it.
+  extractZip: (zipPath, outputDirectory, { entryPaths, ...options }) =>
+    runArchiveTask(
+      () =>
+        unzip(getAbsolutePath(zipPath), getAbsolutePath(outputDirectory), {
+          entries: entryPaths,
+        }),
+      options,
+    ),
+};

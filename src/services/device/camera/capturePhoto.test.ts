@@ -1,0 +1,81 @@
+import '@test/device/mockFileSystem';
+
+import { createBlankImage, liveImages } from '@test/device/nitroImageMock';
+import { flushPromises, setPlatform } from '@test/device/platform';
+
+import { capturePhoto } from './capturePhoto';
+
+const onShutter = jest.fn();
+const REQUEST = {
+  outputPath: 'documents/cut.jpg',
+  maxEdgePx: 40,
+  flash: 'auto',
+  onShutter,
+};
+
+// The photo has the sensor's landscape size, and its image is upright.
+const photo = {
+  width: 80,
+  height: 60,
+  toImageAsync: jest.fn(() => createBlankImage(60, 80)),
+  dispose: jest.fn(),
+};
+const photoOutput = { capturePhoto: jest.fn(async () => photo) };
+
+it('captures with the flash mode and without the system sound', async () => {
+  await capturePhoto(photoOutput, REQUEST);
+
+  const [settings] = photoOutput.capturePhoto.mock.lastCall;
+  expect(settings).toEqual({ flashMode: 'auto', enableShutterSound: false });
+});
+
+it('sizes the cut from the upright image', async () => {
+  expect(await capturePhoto(photoOutput, REQUEST)).toMatchObject({
+    width: 30,
+    height: 40,
+  });
+});
+
+it.each([
+  ['ios', 'onDidCapturePhoto'],
+  ['android', 'onWillCapturePhoto'],
+])(
+  'on %s reports the shutter at %s, before the photo arrives',
+  async (os, callbackName) => {
+    setPlatform(os);
+    photoOutput.capturePhoto.mockImplementationOnce((_settings, callbacks) => {
+      callbacks[callbackName]();
+      return new Promise(() => {});
+    });
+
+    capturePhoto(photoOutput, REQUEST);
+    await flushPromises();
+
+    expect(onShutter).toHaveBeenCalledTimes(1);
+  },
+);
+
+it('reports the shutter once when the callback comes after the photo', async () => {
+  await capturePhoto(photoOutput, REQUEST);
+
+  const [, callbacks] = photoOutput.capturePhoto.mock.lastCall;
+  Object.values(callbacks).forEach((callback) => callback());
+
+  expect(onShutter).toHaveBeenCalledTimes(1);
+});
+
+it('disposes the photo and every image', async () => {
+  await capturePhoto(photoOutput, REQUEST);
+
+  expect(photo.dispose).toHaveBeenCalledTimes(1);
+  expect(liveImages.size).toBe(0);
+});
+
+it('disposes the photo when decoding fails', async () => {
+  photo.toImageAsync.mockRejectedValueOnce(new Error('Out of memory'));
+
+  await expect(capturePhoto(photoOutput, REQUEST)).rejects.toThrow(
+    'Out of memory',
+  );
+  expect(photo.dispose).toHaveBeenCalledTimes(1);
+});
