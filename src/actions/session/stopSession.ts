@@ -1,0 +1,26 @@
+import { discardDraft } from '@/actions/draft';
+import { isRetake } from '@/models/session';
+import type { Services } from '@/services/services';
+import { useDraftStore } from '@/stores/draft.store';
+import {
+  dispatchSessionEvent,
+  endSession,
+  useSessionStore,
+} from '@/stores/session.store';
+
+/** Ends any session, and deletes the draft with its shots. Never rejects. */
+export const discardSession = (services: Services): Promise<void> => {
+  endSession();
+  return discardDraft(services);
+};
+
+/** Stops the timer. A session without a cut has nothing to resume, so it is discarded. */
+export const stopSession = async (services: Services): Promise<void> => {
+  const { session } = useSessionStore.getState();
+  const shotCount = useDraftStore.getState().draft?.shots.length;
+  if (!isRetake(session) && session?.pendingShotIndexes.length === shotCount) {
+    await discardSession(services);
+  } else {
+    dispatchSessionEvent({ type: 'pause', reason: 'stopped' });
+  }
+};

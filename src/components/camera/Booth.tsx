@@ -1,0 +1,91 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useRef } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { pressShutter } from '@/actions/session/startSession';
+import { stopSession } from '@/actions/session/stopSession';
+import { Screen } from '@/components/Screen';
+import { useAppStatus } from '@/hooks/useAppStatus';
+import { useIsSideways } from '@/hooks/useIsSideways';
+import { useServices } from '@/hooks/useServices';
+import { useVolumeKey } from '@/hooks/useVolumeKey';
+import { isRetake } from '@/models/session';
+import { useCameraStore } from '@/stores/camera.store';
+import { useSessionStore } from '@/stores/session.store';
+import { useSheetStore } from '@/stores/sheet.store';
+
+import { CameraTools } from './CameraTools';
+import { CaptureFlash } from './CaptureFlash';
+import { LayoutPicker } from './LayoutPicker';
+import { SessionBar } from './SessionBar';
+import { ShotSlots } from './ShotSlots';
+import { ShutterBar } from './ShutterBar';
+import { Viewfinder } from './Viewfinder';
+
+interface Props {
+  onImport: () => void;
+  onCancel: () => void;
+}
+
+/** The viewfinder and its controls. Rotating changes only their direction, so the camera keeps running. */
+export const Booth = ({ onImport, onCancel }: Props): ReactElement => {
+  const services = useServices();
+  const insets = useSafeAreaInsets();
+  const isSideways = useIsSideways();
+  const isFocused = useIsFocused();
+  const isAppActive = useAppStatus() === 'active';
+  const isCameraRunning = useCameraStore(
+    ({ status }) => status.type === 'running',
+  );
+  const hasSession = useSessionStore(({ session }) => session !== null);
+  const isAdjustable = useSessionStore(
+    ({ session }) =>
+      session === null ||
+      (isRetake(session) && session.phase.type === 'waiting'),
+  );
+  const cropRef = useRef<View>(null);
+
+  useVolumeKey(isFocused && isAppActive && isCameraRunning, () => {
+    if (useSheetStore.getState().openSheetCount === 0)
+      void pressShutter(services);
+  });
+
+  return (
+    <Screen background="surface">
+      <View
+        className={`flex-1 ${isSideways ? 'flex-row pt-2' : 'flex-col pt-0'}`}
+        style={{ paddingBottom: Math.max(insets.bottom, isSideways ? 8 : 0) }}
+      >
+        <View
+          className={isSideways ? 'h-auto w-[68px] px-0' : 'h-14 w-auto px-2.5'}
+        >
+          {hasSession ? (
+            <SessionBar isAdjustable={isAdjustable} onCancel={onCancel} />
+          ) : (
+            <CameraTools />
+          )}
+        </View>
+        <Viewfinder cropRef={cropRef} isAdjustable={isAdjustable} />
+        <View
+          className={`z-10 ${isSideways ? 'h-auto w-[92px] pl-2 pt-0' : 'h-[76px] w-auto pl-0 pt-2'}`}
+        >
+          {hasSession ? (
+            <View className={`flex-1 ${isSideways ? 'px-0' : 'px-4'}`}>
+              <ShotSlots cropRef={cropRef} />
+            </View>
+          ) : (
+            <LayoutPicker />
+          )}
+        </View>
+        <ShutterBar
+          hasSession={hasSession}
+          isAdjustable={isAdjustable}
+          onImport={onImport}
+          onStop={() => void stopSession(services)}
+        />
+      </View>
+      <CaptureFlash />
+    </Screen>
+  );
+};

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { updateSettings } from '@/actions/updateSettings';
+import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { useIsSideways } from '@/hooks/useIsSideways';
+import { useServices } from '@/hooks/useServices';
+import { useCameraStore } from '@/stores/camera.store';
+import { useSettingsStore } from '@/stores/settings.store';
+
+import { FlashButton } from './FlashButton';
+import { TimerSheet } from './TimerSheet';
+
+/** The tools between sessions: a bar upright, and a rail sideways. */
+export const CameraTools = (): ReactElement => {
+  const { t } = useTranslation();
+  const services = useServices();
+  const isSideways = useIsSideways();
+  const { leadInSec, intervalSec, mirrorFront } = useSettingsStore();
+  const isFrontCamera = useCameraStore(
+    ({ capabilities }) => capabilities?.facing === 'front',
+  );
+  const [isTimerOpen, setIsTimerOpen] = useState(false);
+
+  const timerLabel = t('camera.options.summaryLabel', {
+    leadInSec,
+    intervalSec,
+  });
+  const openTimer = (): void => setIsTimerOpen(true);
+  const groupClass = isSideways ? 'flex-col gap-3' : 'flex-row gap-1.5';
+
+  return (
+    <View
+      className={`flex-1 items-center ${isSideways ? 'flex-col justify-center gap-3' : 'flex-row justify-between gap-0'}`}
+    >
+      <View
+        className={`${groupClass} ${isSideways ? 'min-w-0' : 'min-w-[94px]'}`}
+      >
+        <FlashButton />
+        {isFrontCamera && (
+          <IconButton
+            icon="flip-horizontal"
+            label={t('camera.mirror')}
+            isChecked={mirrorFront}
+            onPress={() =>
+              void updateSettings(services, { mirrorFront: !mirrorFront })
+            }
+          />
+        )}
+      </View>
+      {isSideways ? (
+        <IconButton
+          icon="timer-outline"
+          label={timerLabel}
+          onPress={openTimer}
+        />
+      ) : (
+        <Chip
+          icon="timer-outline"
+          label={t('camera.options.summary', { leadInSec, intervalSec })}
+          accessibilityLabel={timerLabel}
+          onPress={openTimer}
+        />
+      )}
+      <View className={groupClass}>
+        <IconButton
+          icon="lightbulb-outline"
+          label={t('common.tips')}
+          onPress={() => router.navigate('/tips')}
+        />
+        <IconButton
+          icon="cog-outline"
+          label={t('common.settings')}
+          onPress={() => router.navigate('/settings')}
+        />
+      </View>
+      <TimerSheet isOpen={isTimerOpen} onClose={() => setIsTimerOpen(false)} />
+    </View>
+  );
+};

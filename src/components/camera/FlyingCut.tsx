@@ -1,0 +1,73 @@
+import { type ReactElement, useEffect } from 'react';
+import Animated, {
+  Easing,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { CutThumbnail } from '@/components/CutThumbnail';
+import type { Rect, Size } from '@/helpers/rect';
+import type { CellSource } from '@/models/cellSource';
+
+export const FLIGHT_DURATION_MS = 450;
+
+interface Props {
+  source: CellSource;
+  /** The viewfinder's crop, relative to the slot. */
+  startRect: Rect;
+  slotSize: Size;
+}
+
+/** Shrinks a cut from the viewfinder into the slot that renders it. */
+export const FlyingCut = ({
+  source,
+  startRect,
+  slotSize,
+}: Props): ReactElement => {
+  const { x, y, width, height } = startRect;
+  const endScale = slotSize.width / width;
+  const progress = useSharedValue(0);
+  const flightStyle = useAnimatedStyle(
+    () => ({
+      transform: [
+        { translateX: interpolate(progress.get(), [0, 1], [x, 0]) },
+        { translateY: interpolate(progress.get(), [0, 1], [y, 0]) },
+        { scale: interpolate(progress.get(), [0, 1], [1, endScale]) },
+      ],
+    }),
+    [progress, x, y, endScale],
+  );
+
+  useEffect(() => {
+    progress.set(
+      withTiming(1, {
+        duration: FLIGHT_DURATION_MS,
+        easing: Easing.inOut(Easing.cubic),
+      }),
+    );
+  }, [progress]);
+
+  return (
+    <Animated.View
+      style={[
+        {
+          position: 'absolute',
+          left: 0,
+          top: 0,
+          transformOrigin: 'left top',
+          pointerEvents: 'none',
+        },
+        flightStyle,
+      ]}
+    >
+      <CutThumbnail
+        source={source}
+        width={width}
+        height={height}
+        borderRadius={20}
+      />
+    </Animated.View>
+  );
+};

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { useIsSideways } from '@/hooks/useIsSideways';
+import { useDraftStore } from '@/stores/draft.store';
+import { useSessionStore } from '@/stores/session.store';
+
+import { FlashButton } from './FlashButton';
+
+interface Props {
+  /** Shows the flash button. */
+  isAdjustable: boolean;
+  onCancel: () => void;
+}
+
+/** Replaces the tools during a session, with Cancel and the cut counter. */
+export const SessionBar = ({ isAdjustable, onCancel }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const isSideways = useIsSideways();
+  const total = useDraftStore(({ draft }) => draft?.shots.length ?? 0);
+  const retakeIndex = useSessionStore(
+    ({ session }) => session?.retakeIndex ?? null,
+  );
+  const nextIndex = useSessionStore(
+    ({ session }) => session?.pendingShotIndexes[0],
+  );
+  const number = (retakeIndex ?? nextIndex ?? total - 1) + 1;
+
+  return (
+    <View
+      className={`flex-1 items-center justify-between gap-2 ${isSideways ? 'flex-col py-2' : 'flex-row py-0'}`}
+    >
+      <IconButton icon="close" label={t('common.cancel')} onPress={onCancel} />
+      {retakeIndex !== null && !isSideways ? (
+        <AppText
+          role="heading"
+          size="lg"
+          weight="extrabold"
+          maxFontSizeMultiplier={1}
+          className="shrink text-center"
+        >
+          {t('session.retakeTitle', { number })}
+        </AppText>
+      ) : (
+        <AppText
+          role="heading"
+          aria-label={t('session.counterLabel', { number, total })}
+          size={isSideways ? 'lg' : 'xl'}
+          weight="extrabold"
+          color="muted"
+          maxFontSizeMultiplier={isSideways ? 1 : 1.3}
+        >
+          <AppText
+            size={isSideways ? 'lg' : 'xl'}
+            weight="extrabold"
+            maxFontSizeMultiplier={isSideways ? 1 : 1.3}
+          >
+            {number}
+          </AppText>
+          /{total}
+        </AppText>
+      )}
+      <View className="size-11">{isAdjustable && <FlashButton />}</View>
+    </View>
+  );
+};

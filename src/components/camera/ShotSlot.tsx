@@ -1,0 +1,106 @@
+import {
+  type ReactElement,
+  type RefObject,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { CutThumbnail } from '@/components/CutThumbnail';
+import type { Rect, Size } from '@/helpers/rect';
+import type { CellSource } from '@/models/cellSource';
+
+import { FLIGHT_DURATION_MS, FlyingCut } from './FlyingCut';
+
+interface Props {
+  number: number;
+  /** Null until the shot is taken and written. */
+  source: CellSource | null;
+  size: Size;
+  isCurrent: boolean;
+  /** The viewfinder's crop outline, where a new cut starts its flight. */
+  cropRef?: RefObject<View | null>;
+}
+
+export const ShotSlot = ({
+  number,
+  source,
+  size,
+  isCurrent,
+  cropRef,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const slotRef = useRef<View>(null);
+  const isMotionReduced = useReducedMotion();
+  const path = source?.path;
+  const [initialPath] = useState(path);
+  const [flightStartRect, setFlightStartRect] = useState<Rect | null>(null);
+
+  useLayoutEffect(() => {
+    if (!path || path === initialPath || isMotionReduced) return;
+    cropRef?.current?.measureInWindow((cropX, cropY, width, height) =>
+      slotRef.current?.measureInWindow((slotX, slotY) =>
+        setFlightStartRect({
+          x: cropX - slotX,
+          y: cropY - slotY,
+          width,
+          height,
+        }),
+      ),
+    );
+  }, [path, initialPath, isMotionReduced, cropRef]);
+
+  useEffect(() => {
+    if (!flightStartRect) return undefined;
+    const timer = setTimeout(
+      () => setFlightStartRect(null),
+      FLIGHT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [flightStartRect]);
+
+  return (
+    <View
+      ref={slotRef}
+      accessible
+      role="img"
+      aria-label={t(source ? 'session.takenSlot' : 'session.emptySlot', {
+        number,
+      })}
+      className={`items-center justify-center rounded-lg bg-control ${flightStartRect ? 'z-10' : 'z-0'}`}
+      style={size}
+    >
+      <AppText
+        size={size.width < 32 ? 'xs' : 'sm'}
+        weight="bold"
+        color={isCurrent ? 'accent' : 'muted'}
+        allowFontScaling={false}
+      >
+        {number}
+      </AppText>
+      {source && (
+        // Mounted during the flight, so that its image has loaded when the cut lands.
+        <View
+          className={`absolute inset-0 ${flightStartRect ? 'opacity-0' : 'opacity-100'}`}
+        >
+          <CutThumbnail source={source} {...size} />
+        </View>
+      )}
+      {isCurrent && (
+        <View className="absolute inset-0 rounded-lg border-2 border-accent" />
+      )}
+      {source && flightStartRect && (
+        <FlyingCut
+          source={source}
+          startRect={flightStartRect}
+          slotSize={size}
+        />
+      )}
+    </View>
+  );
+};

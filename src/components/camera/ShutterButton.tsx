@@ -1,0 +1,94 @@
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { pressShutter } from '@/actions/session/startSession';
+import { Icon } from '@/components/Icon';
+import { PressableScale } from '@/components/PressableScale';
+import { useServices } from '@/hooks/useServices';
+import { getProgress, isTimerRunning } from '@/models/session';
+import { useCameraStore } from '@/stores/camera.store';
+import { useDraftStore } from '@/stores/draft.store';
+import { useSessionStore } from '@/stores/session.store';
+import { colors } from '@/theme/tokens';
+
+import { ProgressRing } from './ProgressRing';
+
+const DIAMETER = 76;
+const DISC = { size: 62, radius: 31 };
+const STOP_SQUARE = { size: 28, radius: 7 };
+const MORPH_CONFIG = { duration: 180 };
+/** The second tap of a double tap lands on the stop square, and must not stop the session. */
+const DOUBLE_TAP_MS = 500;
+
+interface Props {
+  onStop: () => void;
+}
+
+/** A white disc inside the session's progress ring. It becomes a stop square while the timer runs. */
+export const ShutterButton = ({ onStop }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const services = useServices();
+  const isCameraRunning = useCameraStore(
+    ({ status }) => status.type === 'running',
+  );
+  const shotCount = useDraftStore(({ draft }) => draft?.shots.length ?? 1);
+  const hasSession = useSessionStore(({ session }) => session !== null);
+  const showsStop = useSessionStore(
+    ({ session }) => session !== null && isTimerRunning(session),
+  );
+  const progress = useSessionStore(({ session }) =>
+    session ? getProgress(session, shotCount) : 0,
+  );
+  const lastShutterPressMs = useRef(-Infinity);
+
+  const isComplete = progress === 1;
+  const shape = showsStop ? STOP_SQUARE : DISC;
+  const ringProgress = useDerivedValue(() => withTiming(progress), [progress]);
+  const shapeStyle = useAnimatedStyle(
+    () => ({
+      width: withTiming(shape.size, MORPH_CONFIG),
+      height: withTiming(shape.size, MORPH_CONFIG),
+      borderRadius: withTiming(shape.radius, MORPH_CONFIG),
+    }),
+    [shape],
+  );
+
+  const handlePress = (): void => {
+    if (!showsStop) {
+      lastShutterPressMs.current = performance.now();
+      void pressShutter(services);
+    } else if (performance.now() - lastShutterPressMs.current > DOUBLE_TAP_MS) {
+      onStop();
+    }
+  };
+
+  return (
+    <PressableScale
+      aria-label={showsStop ? t('camera.stop') : t('camera.shutter')}
+      disabled={!isCameraRunning && !showsStop}
+      pressedScale={0.92}
+      onPress={handlePress}
+      className="items-center justify-center"
+      style={{ width: DIAMETER, height: DIAMETER }}
+    >
+      <ProgressRing
+        diameter={DIAMETER}
+        strokeWidth={4}
+        trackColor={hasSession ? colors.outline : colors.white}
+        progress={ringProgress}
+      />
+      {isComplete ? (
+        <Icon name="check" size={36} color="accent" />
+      ) : (
+        <Animated.View
+          style={[{ backgroundColor: colors.white }, shapeStyle]}
+        />
+      )}
+    </PressableScale>
+  );
+};
