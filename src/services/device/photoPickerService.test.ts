@@ -13,7 +13,9 @@ import { photoPickerService } from './photoPickerService';
 jest.mock('react-native-nitro-image', () =>
   require('@test/device/nitroImageMock'),
 );
-jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
+jest.mock('expo-image', () => ({
+  Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn(async () => true) },
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
@@ -123,6 +125,7 @@ it('leaves no temporary file and no native image', async () => {
   await photo.saveAsJpeg(OUTPUT);
 
   expect(await fileService.listDirectory('cache')).toEqual([]);
+  expect(ExpoImage.clearDiskCache).toHaveBeenCalledTimes(1);
   expect(liveImages.size).toBe(0);
   expect(release).toHaveBeenCalledTimes(3);
 });

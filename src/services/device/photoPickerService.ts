@@ -20,6 +20,12 @@ const WHITE = { r: 1, g: 1, b: 1, a: 1 };
 const deleteTemporaryFile = (uri: string): Promise<boolean> =>
   runBestEffort(() => deleteAsync(uri, { idempotent: true }));
 
+/** The picker and `loadAsync` each keep a copy of the original, with its location data. */
+const deleteSourceCopies = async ({ uri }: ImagePickerAsset): Promise<void> => {
+  await deleteTemporaryFile(uri);
+  await runBestEffort(() => ExpoImage.clearDiskCache());
+};
+
 /**
  * Writes an upright copy of at most `maxEdgePx` to the cache, and returns its URI. Only expo-image
  * both applies every EXIF orientation and downsamples while decoding, so that a 48 MP photo never
@@ -66,9 +72,8 @@ const savePickedPhoto = async (
   asset: ImagePickerAsset,
   output: ImageOutput,
 ): Promise<StoredImage> => {
-  // The picker's copy still holds the photo's location data.
   const uprightUri = await writeUprightCopy(asset, output.maxEdgePx).finally(
-    () => deleteTemporaryFile(asset.uri),
+    () => deleteSourceCopies(asset),
   );
   try {
     return await saveOnWhite(uprightUri, output);
