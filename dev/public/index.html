@@ -13,6 +13,8 @@
         overflow: hidden;
         background: #0a0a0a;
         color-scheme: dark;
+        /* Unhinted glyph positions, as on a phone. */
+        text-rendering: geometricPrecision;
       }
       #root {
         display: flex;
@@ -20,6 +22,11 @@
       /* A phone's scroll indicators take no space. */
       * {
         scrollbar-width: none;
+      }
+      button,
+      input,
+      textarea {
+        text-rendering: inherit;
       }
 
       /*

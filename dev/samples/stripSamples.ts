@@ -1,7 +1,16 @@
+import type { Sticker, StickerSetId } from '@/models/sticker';
+import type { GlyphId } from '@/models/stickers/catalog';
+
 import type { StripSample } from './sampleTypes';
 
 const LONG_NOTE =
   'Missed the last train, found a photo booth instead. Best decision of the whole trip.';
+
+const createSticker = (
+  setId: StickerSetId,
+  glyphId: GlyphId,
+  [x, y, scale, rotation]: [number, number, number, number],
+): Sticker => ({ setId, glyphId, x, y, scale, rotation });
 
 /** Every layout and frame style appears. The first is the plainest, as the default for tests. */
 export const STRIP_SAMPLES: StripSample[] = [
@@ -9,6 +18,11 @@ export const STRIP_SAMPLES: StripSample[] = [
   {
     layoutId: 'grid4',
     frameId: 'lavender',
+    stickers: [
+      createSticker('ribbon', 'pinkBow', [0.5, 0.07, 1.9, -6]),
+      createSticker('hearts', 'twoHearts', [0.12, 0.89, 1.7, -12]),
+      createSticker('confetti', 'cake', [0.88, 0.89, 1.7, 8]),
+    ],
     caption: { mode: 'text', text: 'Best day ever', font: 2 },
     favourite: true,
     note: 'Mina’s birthday. We could not stop laughing.',
@@ -17,12 +31,17 @@ export const STRIP_SAMPLES: StripSample[] = [
   {
     layoutId: 'polaroid',
     frameId: 'white',
+    stickers: [createSticker('hearts', 'redHeart', [0.85, 0.8, 1.5, 14])],
     filterId: 'film',
     caption: { mode: 'text', text: 'you & me', font: 2 },
   },
   {
     layoutId: 'strip3',
     frameId: 'pop',
+    stickers: [
+      createSticker('stars', 'smilingStar', [0.86, 0.3, 1.2, 12]),
+      createSticker('sparkle', 'lightning', [0.13, 0.59, 1.1, -10]),
+    ],
     filterId: 'vivid',
     caption: { mode: 'text', text: 'Friday night' },
     favourite: true,
@@ -37,6 +56,7 @@ export const STRIP_SAMPLES: StripSample[] = [
   {
     layoutId: 'wide2',
     frameId: 'sunset',
+    stickers: [createSticker('sparkle', 'sun', [0.5, 0.13, 2.2, 0])],
     filterId: 'warm',
     caption: { mode: 'text', text: 'Golden hour', font: 1 },
   },
