@@ -1,0 +1,57 @@
+import DancingScript from '@expo-google-fonts/dancing-script/700Bold/DancingScript_700Bold.ttf';
+import PlayfairDisplay from '@expo-google-fonts/playfair-display/600SemiBold/PlayfairDisplay_600SemiBold.ttf';
+import { useFonts } from 'expo-font';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { type Caption, CAPTION_FONTS } from '@/models/caption';
+import { fontFamilies } from '@/theme/tokens';
+
+import { AppText } from '../AppText';
+import { PressableScale } from '../PressableScale';
+
+const SAMPLE_FONTS = { PlayfairDisplay, DancingScript };
+const SAMPLE_FAMILIES = [
+  fontFamilies.bold,
+  'PlayfairDisplay',
+  'DancingScript',
+] as const;
+
+interface Props {
+  value: Caption['font'];
+  onChange: (font: Caption['font']) => void;
+}
+
+export const CaptionFontPicker = ({ value, onChange }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [areFontsLoaded] = useFonts(SAMPLE_FONTS);
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('editor.caption.font')}
+      className="grow flex-row gap-1.5"
+    >
+      {CAPTION_FONTS.map((font) => (
+        <PressableScale
+          key={font}
+          role="radio"
+          aria-label={t(`editor.caption.fonts.${font}`)}
+          aria-checked={font === value}
+          onPress={() => onChange(font)}
+          className={`min-h-11 min-w-11 flex-1 items-center justify-center rounded-tile ${font === value ? 'bg-accentSurface' : 'bg-control'}`}
+        >
+          <AppText
+            size="lg"
+            color={font === value ? 'accent' : 'foreground'}
+            maxFontSizeMultiplier={1.2}
+            style={{ fontFamily: SAMPLE_FAMILIES[areFontsLoaded ? font : 0] }}
+          >
+            {t('editor.caption.fontSample')}
+          </AppText>
+        </PressableScale>
+      ))}
+    </View>
+  );
+};

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path, Rect as SvgRect } from 'react-native-svg';
+
+import type { Rect, Size } from '@/helpers/rect';
+import { colors } from '@/theme/tokens';
+
+const THIRDS = [1 / 3, 2 / 3];
+
+interface Props {
+  size: Size;
+  cellRect: Rect;
+}
+
+/** Dims everything outside `cellRect`, and draws thirds inside it. */
+export const CropMask = ({ size, cellRect }: Props): ReactElement => {
+  const { x, y, width, height } = cellRect;
+  const outsidePath = `M0 0H${size.width}V${size.height}H0ZM${x} ${y}h${width}v${height}h${-width}Z`;
+  const gridPath = THIRDS.map(
+    (fraction) =>
+      `M${x + width * fraction} ${y}v${height}M${x} ${y + height * fraction}h${width}`,
+  ).join('');
+
+  return (
+    <View aria-hidden className="absolute inset-0 pointer-events-none">
+      <Svg {...size}>
+        <Path
+          d={outsidePath}
+          fill={colors.background}
+          fillOpacity={0.7}
+          fillRule="evenodd"
+        />
+        <Path
+          d={gridPath}
+          fill="none"
+          stroke={colors.white}
+          strokeOpacity={0.35}
+        />
+        <SvgRect
+          {...cellRect}
+          fill="none"
+          stroke={colors.white}
+          strokeWidth={2}
+        />
+      </Svg>
+    </View>
+  );
+};

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useElementSize } from '@/hooks/useElementSize';
+import { type Draft, getDraftCellSources } from '@/models/draft';
+import { useEditorStore } from '@/stores/editor.store';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { CropCanvas } from './CropCanvas';
+import { StripCanvas } from './StripCanvas';
+
+interface Props {
+  /** Includes the drag in progress. */
+  draft: Draft;
+  committedDraft: Draft;
+}
+
+/** The strip, or the cut that is being adjusted. */
+export const EditorCanvas = ({
+  draft,
+  committedDraft,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const tool = useEditorStore((state) => state.tool);
+  const [size, handleLayout] = useElementSize();
+  const [hasFailed, setHasFailed] = useState(false);
+  const frame = useSafeAreaFrame();
+  const cutSource =
+    tool?.name === 'cut' && getDraftCellSources(draft)[tool.cellIndex];
+
+  return (
+    <View
+      onLayout={handleLayout}
+      // Sideways, the strip also takes the empty middle of the header.
+      className={`flex-1 overflow-hidden ${frame.width > frame.height ? '-mt-[60px] ml-16 mr-2' : 'm-0'}`}
+    >
+      {hasFailed && (
+        <View className="flex-1 items-center justify-center gap-2 px-6">
+          <Icon name="image-broken-variant" size={36} color="muted" />
+          <AppText role="alert" weight="bold" className="text-center">
+            {t('editor.failures.unreadableCut.title')}
+          </AppText>
+          <AppText size="sm" color="muted" className="pb-2 text-center">
+            {t('editor.failures.unreadableCut.message')}
+          </AppText>
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('common.retry')}
+            onPress={() => setHasFailed(false)}
+          />
+        </View>
+      )}
+      {size && !hasFailed && (
+        <StripCanvas
+          design={draft.design}
+          // Each new crop decodes its photo, so the strip does not follow the zoom slider.
+          sources={getDraftCellSources(committedDraft)}
+          size={size}
+          isInteractive={!cutSource}
+          onError={() => setHasFailed(true)}
+        />
+      )}
+      {size && !hasFailed && cutSource && (
+        <CropCanvas
+          key={tool.cellIndex}
+          design={draft.design}
+          source={cutSource}
+          cellIndex={tool.cellIndex}
+          size={size}
+        />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useIsKeyboardVisible } from '@/hooks/editor/useIsKeyboardVisible';
+import { useIsWide } from '@/hooks/useIsWide';
+import { type Draft, getDraftCellSources } from '@/models/draft';
+import { selectTab, useEditorStore } from '@/stores/editor.store';
+
+import { ToolbarButton } from '../ToolbarButton';
+import { CaptionTab } from './CaptionTab';
+import { FilterTab } from './FilterTab';
+import { FrameTab } from './FrameTab';
+import { LayoutTab } from './LayoutTab';
+import { StickersTab } from './StickersTab';
+
+const TABS = [
+  { name: 'frame', icon: 'image-frame' },
+  { name: 'filter', icon: 'palette-outline' },
+  { name: 'stickers', icon: 'sticker-emoji' },
+  { name: 'caption', icon: 'format-text' },
+  { name: 'layout', icon: 'view-dashboard-outline' },
+] as const;
+
+/** In points. Tabs share a height, so that the tab bar and the strip do not move between them. */
+const CONTENT_HEIGHTS = { belowStrip: 108, besideStrip: 284 };
+
+interface Props {
+  draft: Draft;
+}
+
+export const EditorTabs = ({ draft }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const tab = useEditorStore((state) => state.tab);
+  const isWide = useIsWide();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { design } = draft;
+  const { belowStrip, besideStrip } = CONTENT_HEIGHTS;
+  const size = isWide ? { height: besideStrip } : { minHeight: belowStrip };
+
+  return (
+    <>
+      <ScrollView
+        key={tab}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={isKeyboardVisible ? undefined : size}
+        contentContainerClassName={`grow pt-2 ${isWide ? 'justify-start' : 'justify-center'}`}
+      >
+        {tab === 'frame' && <FrameTab design={design} />}
+        {tab === 'filter' && (
+          <FilterTab
+            selectedFilterId={design.filterId}
+            source={getDraftCellSources(draft)[0] ?? null}
+          />
+        )}
+        {tab === 'stickers' && (
+          <StickersTab stickerCount={design.stickers.length} />
+        )}
+        {tab === 'caption' && (
+          <CaptionTab
+            caption={design.caption}
+            isKeyboardVisible={isKeyboardVisible}
+          />
+        )}
+        {tab === 'layout' && <LayoutTab edit={draft} />}
+      </ScrollView>
+      {!isKeyboardVisible && (
+        <View role="tablist" className="flex-row px-2">
+          {TABS.map(({ name, icon }) => (
+            <ToolbarButton
+              key={name}
+              icon={icon}
+              label={t(`editor.tabs.${name}`)}
+              isSelected={name === tab}
+              onPress={() => selectTab(name)}
+            />
+          ))}
+        </View>
+      )}
+    </>
+  );
+};

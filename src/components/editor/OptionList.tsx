@@ -1,0 +1,54 @@
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useIsWide } from '@/hooks/useIsWide';
+
+interface Props {
+  /** Makes the list a radio group with this name. */
+  label?: string;
+  /** Where the row starts, from 0 to 1, so that the selected option is in view. */
+  initialScrollFraction?: number;
+  children: ReactNode;
+}
+
+/** How far from the leading edge the option at `initialScrollFraction` starts, in points. */
+const LEADING_OFFSET = 180;
+
+/** One row that scrolls under the strip, or wrapped rows beside it. */
+export const OptionList = ({
+  label,
+  initialScrollFraction = 0,
+  children,
+}: Props): ReactElement => {
+  const isWide = useIsWide();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  const options = (
+    <View
+      role={label === undefined ? undefined : 'radiogroup'}
+      aria-label={label}
+      className={`flex-row items-center gap-x-1.5 px-3 ${isWide ? 'flex-wrap' : 'flex-nowrap'}`}
+    >
+      {children}
+    </View>
+  );
+  if (isWide) return options;
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="grow-0"
+      onContentSizeChange={(contentWidth) =>
+        scrollViewRef.current?.scrollTo({
+          x: Math.max(0, initialScrollFraction * contentWidth - LEADING_OFFSET),
+          animated: false,
+        })
+      }
+    >
+      {options}
+    </ScrollView>
+  );
+};

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import type { Size } from '@/helpers/rect';
+import { useStickerGestures } from '@/hooks/editor/useStickerGestures';
+import type { CellSource } from '@/models/cellSource';
+import type { Design } from '@/models/design';
+import { computeStripViewport } from '@/models/stickerGeometry';
+import { computeStripGeometry } from '@/models/stripGeometry';
+import { useEditorStore } from '@/stores/editor.store';
+
+import { StripPreview } from '../StripPreview';
+import { StickerSelection } from './StickerSelection';
+import { StripTargets } from './StripTargets';
+
+interface Props {
+  design: Design;
+  sources: readonly (CellSource | null)[];
+  size: Size;
+  /** False while another view covers the strip. */
+  isInteractive: boolean;
+  onError: () => void;
+}
+
+/** The live strip, whose cuts and stickers respond to touch. */
+export const StripCanvas = ({
+  design,
+  sources,
+  size,
+  isInteractive,
+  onError,
+}: Props): ReactElement => {
+  const selectedIndex = useEditorStore((state) => state.selectedStickerIndex);
+  const viewport = computeStripViewport(computeStripGeometry(design), size);
+  const { drag, canvasGesture, resizeGesture } = useStickerGestures(
+    design.stickers,
+    selectedIndex,
+    viewport,
+  );
+  const selectedSticker =
+    selectedIndex !== null && design.stickers[selectedIndex];
+
+  return (
+    <>
+      <View className="absolute" style={{ left: viewport.x, top: viewport.y }}>
+        <StripPreview
+          design={design}
+          sources={sources}
+          width={viewport.width}
+          height={viewport.height}
+          hiddenStickerIndex={selectedIndex}
+          onError={onError}
+        />
+      </View>
+      {isInteractive && (
+        <GestureDetector gesture={canvasGesture}>
+          <View collapsable={false} className="absolute inset-0">
+            <StripTargets
+              design={design}
+              viewport={viewport}
+              selectedStickerIndex={selectedIndex}
+            />
+          </View>
+        </GestureDetector>
+      )}
+      {selectedSticker && (
+        <StickerSelection
+          key={selectedIndex}
+          sticker={selectedSticker}
+          stickerIndex={selectedIndex}
+          viewport={viewport}
+          drag={drag}
+          resizeGesture={resizeGesture}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+
+import type { Design } from '@/models/design';
+import {
+  getStickerCenter,
+  getStickerTargetSize,
+  type StripViewport,
+} from '@/models/stickerGeometry';
+import { computeStripGeometry } from '@/models/stripGeometry';
+import {
+  deselectSticker,
+  openTool,
+  selectSticker,
+} from '@/stores/editor.store';
+
+import { getStickerLabel } from './getStickerLabel';
+
+interface Props {
+  design: Design;
+  viewport: StripViewport;
+  selectedStickerIndex: number | null;
+}
+
+/** Invisible buttons over the cuts and stickers, for taps and screen readers. */
+export const StripTargets = ({
+  design,
+  viewport,
+  selectedStickerIndex,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { pointsPerPixel } = viewport;
+
+  // While a sticker is selected, a tap anywhere else only ends the selection.
+  const handleCellPress = (cellIndex: number): void => {
+    if (selectedStickerIndex === null) openTool({ name: 'cut', cellIndex });
+    else deselectSticker();
+  };
+
+  return (
+    <>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={deselectSticker}
+        style={StyleSheet.absoluteFill}
+      />
+      {computeStripGeometry(design).cellRects.map((rect, index) => (
+        <Pressable
+          key={index}
+          role="button"
+          aria-label={t('editor.cut.adjust', { number: index + 1 })}
+          onPress={() => handleCellPress(index)}
+          className="absolute bg-transparent active:bg-white/20"
+          style={{
+            left: viewport.x + rect.x * pointsPerPixel,
+            top: viewport.y + rect.y * pointsPerPixel,
+            width: rect.width * pointsPerPixel,
+            height: rect.height * pointsPerPixel,
+          }}
+        />
+      ))}
+      {design.stickers.map((sticker, index) => {
+        const { x, y } = getStickerCenter(sticker, viewport);
+        const size = getStickerTargetSize(sticker, viewport);
+        return (
+          <Pressable
+            key={index}
+            role="radio"
+            aria-label={getStickerLabel(t, sticker, index)}
+            aria-checked={index === selectedStickerIndex}
+            onPress={() => selectSticker(index)}
+            className="absolute"
+            style={{
+              left: x - size / 2,
+              top: y - size / 2,
+              width: size,
+              height: size,
+            }}
+          />
+        );
+      })}
+    </>
+  );
+};

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Size } from '@/helpers/rect';
+import { scaleSize } from '@/helpers/scaleSize';
+import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
+import type { CellSource } from '@/models/cellSource';
+import { swapCells } from '@/models/edit';
+import { closeTool } from '@/stores/editor.store';
+import { showToast } from '@/stores/toast.store';
+
+import { AppText } from '../AppText';
+import { CutThumbnail } from '../CutThumbnail';
+import { PressableScale } from '../PressableScale';
+import { OptionList } from './OptionList';
+
+/** The shorter edge of a thumbnail, in points. */
+const THUMBNAIL_EDGE = 44;
+
+interface Props {
+  sources: readonly (CellSource | null)[];
+  cell: Size;
+  cellIndex: number;
+}
+
+export const SwapPicker = ({
+  sources,
+  cell,
+  cellIndex,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const commitEdit = useCommitEdit();
+  const thumbnailSize = scaleSize(
+    cell,
+    THUMBNAIL_EDGE / Math.min(cell.width, cell.height),
+  );
+
+  const swapWith = (otherIndex: number): void => {
+    commitEdit(swapCells(cellIndex, otherIndex));
+    // The whole strip shows the result.
+    closeTool();
+    showToast(
+      'success',
+      t('editor.cut.swapped', { first: cellIndex + 1, second: otherIndex + 1 }),
+    );
+  };
+
+  return (
+    <OptionList>
+      <AppText aria-hidden size="sm" className="min-w-20 px-1">
+        {t('editor.cut.swap')}
+      </AppText>
+      {sources.map(
+        (source, index) =>
+          source &&
+          index !== cellIndex && (
+            <PressableScale
+              key={index}
+              aria-label={t('editor.cut.swapWith', { number: index + 1 })}
+              onPress={() => swapWith(index)}
+              className="py-1"
+            >
+              <CutThumbnail source={source} {...thumbnailSize} />
+              <View className="absolute left-0.5 top-1.5 min-w-4 items-center rounded-full bg-black/70 px-1">
+                <AppText size="xs" weight="bold">
+                  {index + 1}
+                </AppText>
+              </View>
+            </PressableScale>
+          ),
+      )}
+    </OptionList>
+  );
+};
