@@ -3,7 +3,7 @@ import { sumBy } from '@/helpers/sumBy';
 
 import type { Design } from './design';
 import { SHEET_SIZE, TILE_COUNTS } from './printSheet';
-import { computeStripGeometry } from './stripGeometry';
+import { computeCaptionTextRect, computeStripGeometry } from './stripGeometry';
 
 /** Labs and borderless printers trim up to 3 mm, so photos and captions stay this far inside a tile. */
 const SAFE_MARGIN_PX = 36;
@@ -36,12 +36,18 @@ export const getUprightSize = ({
 
 /** Returns the largest scale at which the whole strip fits, with its content inside the safe margin. */
 const computeScale = (design: Design, tileSize: Size): number => {
-  const { width, height, margin } = computeStripGeometry(design);
+  const geometry = computeStripGeometry(design);
+  const { width, height, margin } = geometry;
+  // The caption's text can reach into the margin above or below the photos.
+  const textRect = computeCaptionTextRect(design, geometry);
+  const verticalInset = textRect
+    ? Math.min(margin, textRect.y, height - textRect.y - textRect.height)
+    : margin;
   return Math.min(
     tileSize.width / width,
     tileSize.height / height,
     (tileSize.width - 2 * SAFE_MARGIN_PX) / (width - 2 * margin),
-    (tileSize.height - 2 * SAFE_MARGIN_PX) / (height - 2 * margin),
+    (tileSize.height - 2 * SAFE_MARGIN_PX) / (height - 2 * verticalInset),
   );
 };
 

@@ -1,0 +1,56 @@
+import { decodeGif } from '@test/output/decodeGif';
+
+import { captureDownload } from './support/downloads';
+import { expect, test } from './support/test';
+import { t } from './support/translate';
+
+test('acceptance 9: a 4-cut strip at 500 ms saves a looping GIF of four frames', async ({
+  page,
+  app,
+}) => {
+  await app.launch({ path: '/viewer/sample-1', strips: 1 });
+  await page.getByRole('button', { name: t('viewer.gif') }).click();
+
+  const { data } = await captureDownload(page, () =>
+    page.getByRole('button', { name: t('gif.save') }).click(),
+  );
+
+  expect(await decodeGif(data)).toMatchObject({
+    width: 720,
+    height: 507,
+    delaysMs: [500, 500, 500, 500],
+    hasLoopExtension: true,
+    playCount: 0,
+  });
+  await expect(page.getByText(t('fileExport.saved'))).toBeVisible();
+});
+
+test('a shared GIF plays back and forth once when the loop is off', async ({
+  page,
+  app,
+}) => {
+  await app.launch({ path: '/gif/sample-1', strips: 1 });
+  await page.getByRole('switch', { name: t('gif.loop') }).click();
+  await page.getByRole('switch', { name: t('gif.backAndForth') }).click();
+
+  const { data } = await captureDownload(page, () =>
+    page.getByRole('button', { name: t('common.share') }).click(),
+  );
+
+  const gif = await decodeGif(data);
+  expect(gif.frames).toHaveLength(7);
+  expect(gif.hasLoopExtension).toBe(false);
+});
+
+test('Cancel stops the encoding and saves nothing', async ({ page, app }) => {
+  await app.launch({ path: '/gif/sample-1', strips: 1 });
+  await app.addFault({ operation: 'read', effect: 'stall', target: 'cut-3' });
+  const saveButton = page.getByRole('button', { name: t('gif.save') });
+  await saveButton.click();
+
+  await page.getByRole('button', { name: t('common.cancel') }).click();
+  await app.clearFaults();
+
+  await expect(saveButton).not.toHaveAttribute('aria-busy', 'true');
+  expect(await app.getEvents('saveToGallery')).toEqual([]);
+});

@@ -1,0 +1,70 @@
+import sharp from 'sharp';
+
+import { captureDownload, captureDownloads } from './support/downloads';
+import { expect, test } from './support/test';
+import { t } from './support/translate';
+
+const THREE_STRIPS_PATH = '/print?ids=sample-1,sample-2,sample-3';
+
+test('acceptance 10: two strips selected in the Library make a 1200×1800 sheet at 300 dpi', async ({
+  page,
+  app,
+}) => {
+  await app.launch({ path: '/library', strips: 2 });
+  await page
+    .getByRole('button', { name: t('library.select'), exact: true })
+    .click();
+  await page.getByRole('button', { name: t('library.selectAll') }).click();
+  await page.getByRole('button', { name: t('library.print') }).click();
+
+  const { data } = await captureDownload(page, () =>
+    page.getByRole('button', { name: t('print.saveOne') }).click(),
+  );
+
+  expect(await sharp(data).metadata()).toMatchObject({
+    width: 1200,
+    height: 1800,
+    density: 300,
+    hasAlpha: false,
+  });
+});
+
+test('several sheets are saved together, each under its own name', async ({
+  page,
+  app,
+}) => {
+  await app.launch({ path: THREE_STRIPS_PATH, strips: 3 });
+  await page.getByRole('radio', { name: '2' }).click();
+
+  const files = await captureDownloads(page, 2, () =>
+    page.getByRole('button', { name: t('print.saveAll') }).click(),
+  );
+
+  expect(new Set(files.map(({ fileName }) => fileName)).size).toBe(2);
+});
+
+test('a swipe shows the next sheet', async ({ page, app }) => {
+  await app.launch({ path: THREE_STRIPS_PATH, strips: 3 });
+  await page.getByRole('radio', { name: '2' }).click();
+  await page
+    .getByRole('img', { name: t('print.preview', { position: 1 }) })
+    .hover();
+
+  await page.mouse.wheel(page.viewportSize()!.width, 0);
+
+  await expect(
+    page.getByText(t('print.position', { position: 2, totalCount: 2 })),
+  ).toBeVisible();
+});
+
+test('the picker mounts only the visible strips of a large library', async ({
+  page,
+  app,
+}) => {
+  await app.launch({ path: '/print', strips: 300 });
+
+  await page.getByRole('button', { name: t('print.chooseStrips') }).click();
+
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
+});

@@ -1,0 +1,154 @@
+import { createTestServices } from '@test/createTestServices';
+import { decodeImage } from '@test/images';
+import { advanceTime, renderApp, reportLayout } from '@test/renderApp';
+import { seedStrips } from '@test/seedStrips';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getStripCellSources } from '@/actions/stripPaths';
+
+/** Seeds a strip for each layout, with the ids `a`, `b` and so on. */
+const createLibrary = async (...layoutIds) => {
+  const services = createTestServices();
+  const strips = await seedStrips(
+    services,
+    layoutIds.map((layoutId, index) => ({ id: 'abc'[index], layoutId })),
+  );
+  return { services, strips };
+};
+
+const openPrintSheet = async (services, ids) => {
+  await renderApp(services, `/print?ids=${ids}`);
+  await advanceTime(100);
+  await reportLayout();
+  await advanceTime(300);
+};
+
+const press = async (role, name) => {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(500);
+};
+
+const getPickedStrips = () =>
+  screen.queryAllByRole('button', { name: /^Remove .+,/ });
+
+describe('PrintScreen', () => {
+  it('acceptance 10: saves one 1200×1800 sheet at 300 dpi from two strips', async () => {
+    const { services } = await createLibrary('strip4', 'strip4');
+    await openPrintSheet(services, 'a,b');
+
+    await press('button', 'Save sheet');
+
+    const { savedFiles } = services.gallery;
+    expect(savedFiles).toHaveLength(1);
+    expect(await decodeImage(savedFiles[0].bytes)).toMatchObject({
+      width: 1200,
+      height: 1800,
+      density: 300,
+    });
+  });
+
+  it('starts at two a sheet for a lone 2×6 strip', async () => {
+    const { services } = await createLibrary('strip2');
+
+    await openPrintSheet(services, 'a');
+
+    expect(screen.getByRole('radio', { name: '2' })).toBeChecked();
+  });
+
+  it('pages through the sheets', async () => {
+    const { services } = await createLibrary('square', 'single');
+    await openPrintSheet(services, 'a,b');
+    await press('radio', '1');
+
+    await press('button', 'Next sheet');
+
+    expect(screen.getByText('Sheet 2 of 2')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Next sheet' })).toBeDisabled();
+  });
+
+  it('shares every sheet in one share sheet', async () => {
+    const { services } = await createLibrary('square', 'single');
+    await openPrintSheet(services, 'a,b');
+    await press('radio', '1');
+
+    await press('button', 'Share');
+
+    expect(services.sharing.shareFiles).toHaveBeenCalledTimes(1);
+    expect(
+      new Set(services.sharing.sharedFiles.map(({ name }) => name)).size,
+    ).toBe(2);
+  });
+
+  it('adds a strip from the picker', async () => {
+    const { services } = await createLibrary('square', 'single');
+    await openPrintSheet(services, 'a');
+    await press('button', 'Choose strips');
+
+    await press('checkbox', /^Single/);
+    await press('button', 'Done');
+
+    expect(getPickedStrips()).toHaveLength(2);
+  });
+
+  it('keeps the picked strips when the picker is closed', async () => {
+    const { services } = await createLibrary('square', 'single');
+    await openPrintSheet(services, 'a');
+    await press('button', 'Choose strips');
+
+    await press('checkbox', /^Single/);
+    await press('button', 'Close');
+
+    expect(getPickedStrips()).toHaveLength(1);
+  });
+
+  it('asks for strips after the last one is removed', async () => {
+    const { services } = await createLibrary('square');
+    await openPrintSheet(services, 'a');
+
+    await press('button', /^Remove Square/);
+
+    expect(screen.getByText('Pick strips to print')).toBeOnTheScreen();
+  });
+
+  it('ignores unknown and repeated ids', async () => {
+    const { services } = await createLibrary('square');
+
+    await openPrintSheet(services, 'a,unknown,,a');
+
+    expect(getPickedStrips()).toHaveLength(1);
+  });
+
+  it('points to the Camera when the library is empty', async () => {
+    await openPrintSheet(createTestServices(), 'a');
+
+    expect(
+      screen.getByRole('button', { name: 'Open the camera' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('removes a strip whose cut cannot be read', async () => {
+    const { services, strips } = await createLibrary('square', 'single');
+    await services.files.delete(getStripCellSources(strips[1])[0].path);
+    await openPrintSheet(services, 'a,b');
+
+    await press('button', 'Remove it');
+
+    expect(getPickedStrips()).toEqual([
+      screen.getByRole('button', { name: /^Remove Square/ }),
+    ]);
+  });
+
+  it('names the sheet with an unreadable strip, and saves nothing', async () => {
+    const { services, strips } = await createLibrary('square', 'single');
+    await openPrintSheet(services, 'a,b');
+    await press('radio', '1');
+    await services.files.delete(getStripCellSources(strips[1])[0].path);
+
+    await press('button', 'Save all');
+
+    expect(
+      screen.getByText(/^A strip on sheet 2 can’t be read/),
+    ).toBeOnTheScreen();
+    expect(services.gallery.savedFiles).toEqual([]);
+  });
+});
