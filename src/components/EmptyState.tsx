@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsSideways } from '@/hooks/useIsSideways';
 
 import { AppText } from './AppText';
 import type { ButtonProps } from './Button';
@@ -28,8 +27,7 @@ export const EmptyState = ({
   children,
 }: Props): ReactElement => {
   const insets = useSafeAreaInsets();
-  const { width, height } = useSafeAreaFrame();
-  const isSideways = width > height;
+  const isSideways = useIsSideways();
   return (
     <ScrollView contentContainerClassName="grow justify-center">
       <View

@@ -1,0 +1,39 @@
+import { expect, test } from './support/test';
+import { t } from './support/translate';
+
+/** Every route, with a missing or wrong id where it takes one. */
+const DEEP_LINKS = [
+  '/review',
+  '/editor',
+  '/library',
+  '/viewer',
+  '/viewer/no-such-strip',
+  '/viewer/..%2F..%2Fdrafts',
+  '/gif',
+  '/gif/no-such-strip',
+  '/print',
+  '/print?ids=no-such-strip',
+  '/settings',
+  '/tips',
+  '/storage',
+  '/backup',
+  '/about',
+  '/no-such-route',
+];
+
+for (const path of DEEP_LINKS) {
+  test(`a deep link to ${path} shows a screen whose Back leads to the Camera`, async ({
+    page,
+    app,
+  }) => {
+    await app.launch();
+    await app.restart(path);
+    await expect(page.getByRole('heading').first()).toBeVisible();
+
+    await page
+      .getByRole('button', { name: t('common.back'), exact: true })
+      .click();
+
+    await expect(page.getByRole('button', { name: 'Shutter' })).toBeEnabled();
+  });
+}

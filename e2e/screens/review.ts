@@ -1,0 +1,44 @@
+import { pickFiles } from '../support/downloads';
+import { drawQuadrantPhoto } from '../support/photos';
+import type { Scenario } from '../support/scenario';
+import { t } from '../support/translate';
+
+export const scenarios: Scenario[] = [
+  { name: 'review', path: '/review', draft: { stage: 'review' } },
+  {
+    name: 'review-extra-shots',
+    path: '/review',
+    draft: { stage: 'review', layoutId: 'grid9', extraShotCount: 4 },
+    prepare: async ({ page }) => {
+      for (const number of [3, 1, 4]) {
+        const name = t('review.pickShot', { number });
+        await page.getByRole('checkbox', { name, exact: true }).click();
+      }
+    },
+  },
+  {
+    name: 'review-discard',
+    path: '/review',
+    draft: { stage: 'review', layoutId: 'polaroid' },
+    prepare: async ({ page }) => {
+      await page.getByRole('button', { name: t('common.close') }).click();
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  { name: 'review-empty', path: '/review' },
+  {
+    name: 'import-too-few',
+    prepare: async ({ page }) => {
+      const data = await drawQuadrantPhoto().jpeg().toBuffer();
+      const files = [
+        { fileName: 'IMG_0001.jpg', data },
+        { fileName: 'IMG_0002.jpg', data },
+        { fileName: 'IMG_0003.jpg', data: Buffer.from('not a photo') },
+      ];
+      await pickFiles(page, files, () =>
+        page.getByRole('button', { name: t('common.importPhotos') }).click(),
+      );
+      await page.getByText(t('import.tooFewTitle', { count: 2 })).waitFor();
+    },
+  },
+];

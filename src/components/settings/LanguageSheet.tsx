@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  LANGUAGE_CODES,
+  LANGUAGE_NAMES,
+  type LanguageCode,
+} from '@/models/language';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { PressableScale } from '../PressableScale';
+import { Sheet } from '../Sheet';
+
+interface Props {
+  isOpen: boolean;
+  language: LanguageCode;
+  onSelect: (language: LanguageCode) => void;
+  onClose: () => void;
+}
+
+export const LanguageSheet = ({
+  isOpen,
+  language,
+  onSelect,
+  onClose,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <Sheet isOpen={isOpen} title={t('settings.language')} onClose={onClose}>
+      <View role="radiogroup" aria-label={t('settings.language')}>
+        {LANGUAGE_CODES.map((code) => {
+          const isSelected = code === language;
+          return (
+            <PressableScale
+              key={code}
+              role="radio"
+              aria-checked={isSelected}
+              accessibilityLanguage={code}
+              pressedScale={0.99}
+              onPress={() => onSelect(code)}
+              className={`min-h-12 flex-row items-center justify-between rounded-tile px-4 ${isSelected ? 'bg-accentSurface' : 'bg-transparent'}`}
+            >
+              <AppText color={isSelected ? 'accent' : 'foreground'}>
+                {LANGUAGE_NAMES[code]}
+              </AppText>
+              {isSelected && <Icon name="check" size={20} color="accent" />}
+            </PressableScale>
+          );
+        })}
+      </View>
+    </Sheet>
+  );
+};

@@ -1,0 +1,56 @@
+import { createTestServices } from '@test/createTestServices';
+import { adjustSlider, advanceTime, renderApp } from '@test/renderApp';
+import { resetStores } from '@test/zustandMock';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { useSettingsStore } from '@/stores/settings.store';
+
+describe('SettingsScreen', () => {
+  it.each([
+    ['switch', 'Sounds', { sound: false }],
+    ['switch', 'Vibration', { vibration: false }],
+    ['switch', '2× export', { exportScale: 2 }],
+    ['radio', 'High', { quality: 'high' }],
+    ['radio', 'PNG', { format: 'png' }],
+  ])(
+    'changes the setting of the %s "%s"',
+    async (role, name, expectedSettings) => {
+      await renderApp(createTestServices(), '/settings');
+
+      fireEvent.press(screen.getByRole(role, { name }));
+      await advanceTime(0);
+
+      expect(useSettingsStore.getState()).toMatchObject(expectedSettings);
+    },
+  );
+
+  it('lets a screen reader adjust the lead-in', async () => {
+    await renderApp(createTestServices(), '/settings');
+
+    adjustSlider('Lead-in', 'increment');
+    await advanceTime(0);
+
+    expect(
+      screen.getByRole('slider', { name: 'Lead-in' }),
+    ).toHaveAccessibilityValue({ text: '4 s' });
+  });
+
+  it('keeps a setting after a restart', async () => {
+    const services = createTestServices();
+    const view = await renderApp(services, '/settings');
+    fireEvent.press(screen.getByRole('switch', { name: 'Sounds' }));
+    await advanceTime(0);
+
+    view.unmount();
+    resetStores();
+    await renderApp(services, '/settings');
+
+    expect(screen.getByRole('switch', { name: 'Sounds' })).not.toBeChecked();
+  });
+
+  it('shows the version of the app', async () => {
+    await renderApp(createTestServices(), '/settings');
+
+    expect(screen.getByText('Version 1.0.0')).toBeVisible();
+  });
+});
