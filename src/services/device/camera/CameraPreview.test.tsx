@@ -6,24 +6,16 @@ import {
   createDevice,
   nativeMethods,
   photoOutput,
-  useCameraPermission,
   VisionCamera,
 } from '@test/device/visionCameraMock';
-import {
-  act,
-  fireEvent,
-  render,
-  renderHook,
-  screen,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { cameraService } from './cameraService';
+import { CameraPreview } from './CameraPreview';
 
 jest.mock('react-native-vision-camera', () =>
   require('@test/device/visionCameraMock'),
 );
 
-const { CameraPreview, usePermission } = cameraService;
 const onStatusChange = jest.fn();
 
 const createPreview = (props = {}) => (
@@ -57,17 +49,6 @@ const startPreview = async (...args) => {
   emitEvent('onStarted');
   return getStatus().controller;
 };
-
-it.each([
-  ['authorized', 'granted'],
-  ['not-determined', 'requestable'],
-  ['denied', 'denied'],
-  ['restricted', 'denied'],
-])('reports permission %s as %s', (status, expectedStatus) => {
-  useCameraPermission.mockReturnValue({ status });
-
-  expect(renderHook(usePermission).result.current.status).toBe(expectedStatus);
-});
 
 describe('status', () => {
   it('is unavailable without a camera', async () => {
