@@ -1,5 +1,5 @@
 import { LAYOUT_IDS, LAYOUTS } from './layout';
-import { computeSlotSize } from './slotSize';
+import { computeBalancedRowWidth, computeSlotSize } from './slotSize';
 
 const SMALL_PANEL = { width: 288, height: 68 };
 const GAP = 6;
@@ -23,4 +23,8 @@ test('slots wrap when two rows make them larger', () => {
   const slot = computeSlotSize(SMALL_PANEL, { width: 1, height: 1 }, 13, GAP);
 
   expect(slot).toEqual({ width: 31, height: 31 });
+});
+
+test('13 slots wrap as 7 and 6 when 10 would fit a row', () => {
+  expect(computeBalancedRowWidth(288, 22, 13, GAP)).toBe(7 * (22 + GAP));
 });

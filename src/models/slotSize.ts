@@ -18,3 +18,16 @@ export const computeSlotSize = (
   const width = Math.floor(Math.max(...widths));
   return { width, height: (width * cell.height) / cell.width };
 };
+
+/** Returns the row width at which the slots wrap into as few rows as fit, of nearly equal length. */
+export const computeBalancedRowWidth = (
+  areaWidth: number,
+  slotWidth: number,
+  slotCount: number,
+  gap: number,
+): number => {
+  const maxColumnCount = Math.floor((areaWidth + gap) / (slotWidth + gap));
+  const rowCount = Math.ceil(slotCount / maxColumnCount);
+  // The last gap stays in, so that rounding to device pixels cannot wrap a slot early.
+  return Math.ceil(slotCount / rowCount) * (slotWidth + gap);
+};

@@ -2,8 +2,10 @@ import { computeContainedRect, type Rect, type Size } from '@/helpers/rect';
 
 import { computeCropRect, DEFAULT_CROP } from './crop';
 
-/** Both rectangles are in points, relative to the viewfinder. */
+/** Lengths are points, and both rectangles are relative to the viewfinder. */
 export interface ViewfinderGeometry {
+  /** The viewfinder is as wide as its area, but never taller than the camera image. */
+  height: number;
   /** The whole camera image. It can overflow the viewfinder. */
   previewRect: Rect;
   /** The part that the cell keeps. It is always fully visible. */
@@ -19,26 +21,27 @@ export const getPhotoProportions = (
     ? { width: aspectRatio, height: 1 }
     : { width: 1, height: aspectRatio };
 
-/** Scales `photo` to cover `viewfinder`, or as far towards that as keeps the crop visible. */
+/** Scales `photo` to cover `area`, or as far towards that as keeps the crop visible. */
 export const computeViewfinderGeometry = (
-  viewfinder: Size,
+  area: Size,
   photo: Size,
   cell: Size,
 ): ViewfinderGeometry => {
   const photoCropRect = computeCropRect(photo, cell, DEFAULT_CROP);
   const coverScale = Math.max(
-    viewfinder.width / photo.width,
-    viewfinder.height / photo.height,
+    area.width / photo.width,
+    area.height / photo.height,
   );
-  const maxScale =
-    computeContainedRect(cell, viewfinder).width / photoCropRect.width;
+  const maxScale = computeContainedRect(cell, area).width / photoCropRect.width;
   const scale = Math.min(coverScale, maxScale);
 
   const width = photo.width * scale;
   const height = photo.height * scale;
-  const x = (viewfinder.width - width) / 2;
-  const y = (viewfinder.height - height) / 2;
+  const viewfinderHeight = Math.min(area.height, height);
+  const x = (area.width - width) / 2;
+  const y = (viewfinderHeight - height) / 2;
   return {
+    height: viewfinderHeight,
     previewRect: { x, y, width, height },
     cropRect: {
       x: x + photoCropRect.x * scale,

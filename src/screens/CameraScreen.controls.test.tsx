@@ -1,6 +1,7 @@
 import { openCamera, pressButton } from '@test/cameraScreenSupport';
 import { adjustSlider, advanceTime } from '@test/renderApp';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -87,7 +88,7 @@ test('a tap focuses at that point and shows the reticle', async () => {
 
   act(() =>
     fireGestureHandler(getByGestureTestId('viewfinder-tap'), [
-      { x: 120, y: 200 },
+      { state: State.ACTIVE, x: 120, y: 200 },
     ]),
   );
 

@@ -8,6 +8,8 @@ import { advanceTime } from '@test/renderApp';
 import { getPhase, getShots, listShotFiles } from '@test/sessionSupport';
 import { screen } from 'expo-router/testing-library';
 
+import { useDraftStore } from '@/stores/draft.store';
+
 const shootTwoCuts = async () => {
   const services = await openCamera();
   await pressButton('Shutter');
@@ -187,6 +189,7 @@ describe('a draft found at launch', () => {
     await pressButton('Resume');
 
     expect(screen).toHavePathname(pathname);
+    expect(useDraftStore.getState().draft.stage).toBe(stage);
   });
 
   test('is deleted by Discard', async () => {

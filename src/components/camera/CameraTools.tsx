@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { updateSettings } from '@/actions/updateSettings';
 import { Chip } from '@/components/Chip';
@@ -14,11 +15,15 @@ import { useSettingsStore } from '@/stores/settings.store';
 import { FlashButton } from './FlashButton';
 import { TimerSheet } from './TimerSheet';
 
+/** A narrower bar has no room for the timer's icon beside its longest text. */
+const MIN_REGULAR_WIDTH = 360;
+
 /** The tools between sessions: a bar upright, and a rail sideways. */
 export const CameraTools = (): ReactElement => {
   const { t } = useTranslation();
   const services = useServices();
   const isSideways = useIsSideways();
+  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
   const { leadInSec, intervalSec, mirrorFront } = useSettingsStore();
   const isFrontCamera = useCameraStore(
     ({ capabilities }) => capabilities?.facing === 'front',
@@ -59,7 +64,7 @@ export const CameraTools = (): ReactElement => {
         />
       ) : (
         <Chip
-          icon="timer-outline"
+          icon={isNarrow ? undefined : 'timer-outline'}
           label={t('camera.options.summary', { leadInSec, intervalSec })}
           accessibilityLabel={timerLabel}
           onPress={openTimer}

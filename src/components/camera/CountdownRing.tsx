@@ -58,7 +58,7 @@ const RunningRing = ({
     <View
       accessible
       role="timer"
-      className="items-center justify-center rounded-full bg-black/50"
+      className="items-center justify-center rounded-full bg-black/65"
       style={{ width: diameter, height: diameter }}
     >
       <ProgressRing

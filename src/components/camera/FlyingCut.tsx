@@ -12,6 +12,7 @@ import type { Rect, Size } from '@/helpers/rect';
 import type { CellSource } from '@/models/cellSource';
 
 export const FLIGHT_DURATION_MS = 450;
+const SLOT_RADIUS = 8;
 
 interface Props {
   source: CellSource;
@@ -31,6 +32,11 @@ export const FlyingCut = ({
   const progress = useSharedValue(0);
   const flightStyle = useAnimatedStyle(
     () => ({
+      borderRadius: interpolate(
+        progress.get(),
+        [0, 1],
+        [SLOT_RADIUS, SLOT_RADIUS / endScale],
+      ),
       transform: [
         { translateX: interpolate(progress.get(), [0, 1], [x, 0]) },
         { translateY: interpolate(progress.get(), [0, 1], [y, 0]) },
@@ -56,6 +62,7 @@ export const FlyingCut = ({
           position: 'absolute',
           left: 0,
           top: 0,
+          overflow: 'hidden',
           transformOrigin: 'left top',
           pointerEvents: 'none',
         },
@@ -66,7 +73,7 @@ export const FlyingCut = ({
         source={source}
         width={width}
         height={height}
-        borderRadius={20}
+        borderRadius={0}
       />
     </Animated.View>
   );

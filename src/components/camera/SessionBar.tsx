@@ -10,6 +10,14 @@ import { useSessionStore } from '@/stores/session.store';
 
 import { FlashButton } from './FlashButton';
 
+const BAR_COUNTER_TEXT = { size: 'xl', weight: 'extrabold' } as const;
+/** The rail is only as wide as "13/13" at this size. */
+const RAIL_COUNTER_TEXT = {
+  size: 'lg',
+  weight: 'extrabold',
+  allowFontScaling: false,
+} as const;
+
 interface Props {
   /** Shows the flash button. */
   isAdjustable: boolean;
@@ -28,6 +36,8 @@ export const SessionBar = ({ isAdjustable, onCancel }: Props): ReactElement => {
     ({ session }) => session?.pendingShotIndexes[0],
   );
   const number = (retakeIndex ?? nextIndex ?? total - 1) + 1;
+
+  const counterText = isSideways ? RAIL_COUNTER_TEXT : BAR_COUNTER_TEXT;
 
   return (
     <View
@@ -48,19 +58,10 @@ export const SessionBar = ({ isAdjustable, onCancel }: Props): ReactElement => {
         <AppText
           role="heading"
           aria-label={t('session.counterLabel', { number, total })}
-          size={isSideways ? 'lg' : 'xl'}
-          weight="extrabold"
           color="muted"
-          maxFontSizeMultiplier={isSideways ? 1 : 1.3}
+          {...counterText}
         >
-          <AppText
-            size={isSideways ? 'lg' : 'xl'}
-            weight="extrabold"
-            maxFontSizeMultiplier={isSideways ? 1 : 1.3}
-          >
-            {number}
-          </AppText>
-          /{total}
+          <AppText {...counterText}>{number}</AppText>/{total}
         </AppText>
       )}
       <View className="size-11">{isAdjustable && <FlashButton />}</View>

@@ -12,6 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { CutThumbnail } from '@/components/CutThumbnail';
+import { Icon } from '@/components/Icon';
 import type { Rect, Size } from '@/helpers/rect';
 import type { CellSource } from '@/models/cellSource';
 
@@ -92,7 +93,17 @@ export const ShotSlot = ({
         </View>
       )}
       {isCurrent && (
-        <View className="absolute inset-0 rounded-lg border-2 border-accent" />
+        <View
+          className={`absolute inset-0 items-center justify-center rounded-lg border-2 border-accent ${source ? 'bg-black/60' : 'bg-transparent'}`}
+        >
+          {source && (
+            <Icon
+              name="camera-retake"
+              size={Math.min(22, size.width - 8)}
+              color="accent"
+            />
+          )}
+        </View>
       )}
       {source && flightStartRect && (
         <FlyingCut

@@ -1,11 +1,12 @@
 import type { ReactElement, RefObject } from 'react';
 import { View } from 'react-native';
 
+import type { Size } from '@/helpers/rect';
 import { useElementSize } from '@/hooks/useElementSize';
 import { DEFAULT_CROP } from '@/models/crop';
 import { getShotPath } from '@/models/draft';
 import { LAYOUTS } from '@/models/layout';
-import { computeSlotSize } from '@/models/slotSize';
+import { computeBalancedRowWidth, computeSlotSize } from '@/models/slotSize';
 import { useDraftStore } from '@/stores/draft.store';
 import { useSessionStore } from '@/stores/session.store';
 
@@ -18,42 +19,60 @@ interface Props {
   cropRef?: RefObject<View | null>;
 }
 
-/** One slot for each shot of the draft, as large as the panel allows. */
-export const ShotSlots = ({ cropRef }: Props): ReactElement | null => {
-  const [areaSize, handleLayout] = useElementSize();
+const SlotGrid = ({
+  cropRef,
+  areaSize,
+}: Props & { areaSize: Size }): ReactElement | null => {
   const draft = useDraftStore((state) => state.draft);
   const currentIndex = useSessionStore(
     ({ session }) => session?.pendingShotIndexes[0],
   );
   if (!draft) return null;
 
+  const { shots } = draft;
   const { cell } = LAYOUTS[draft.design.layoutId];
-  const slotSize =
-    areaSize && computeSlotSize(areaSize, cell, draft.shots.length, GAP);
+  const slotSize = computeSlotSize(areaSize, cell, shots.length, GAP);
+  const width = computeBalancedRowWidth(
+    areaSize.width,
+    slotSize.width,
+    shots.length,
+    GAP,
+  );
+  return (
+    <View
+      className="flex-row flex-wrap justify-center"
+      style={{ width, gap: GAP }}
+    >
+      {shots.map((shot, index) => (
+        <ShotSlot
+          key={index}
+          number={index + 1}
+          source={
+            shot && {
+              path: getShotPath(draft.id, shot.filePath),
+              width: shot.width,
+              height: shot.height,
+              crop: DEFAULT_CROP,
+            }
+          }
+          size={slotSize}
+          isCurrent={index === currentIndex}
+          cropRef={cropRef}
+        />
+      ))}
+    </View>
+  );
+};
+
+/** One slot for each shot of the draft, as large as the parent allows. */
+export const ShotSlots = ({ cropRef }: Props): ReactElement => {
+  const [areaSize, handleLayout] = useElementSize();
   return (
     <View
       onLayout={handleLayout}
-      className="flex-1 flex-row flex-wrap content-center justify-center"
-      style={{ gap: GAP }}
+      className="flex-1 items-center justify-center"
     >
-      {slotSize &&
-        draft.shots.map((shot, index) => (
-          <ShotSlot
-            key={index}
-            number={index + 1}
-            source={
-              shot && {
-                path: getShotPath(draft.id, shot.filePath),
-                width: shot.width,
-                height: shot.height,
-                crop: DEFAULT_CROP,
-              }
-            }
-            size={slotSize}
-            isCurrent={index === currentIndex}
-            cropRef={cropRef}
-          />
-        ))}
+      {areaSize && <SlotGrid cropRef={cropRef} areaSize={areaSize} />}
     </View>
   );
 };

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { clamp } from '@/helpers/clamp';
 import { useElementSize } from '@/hooks/useElementSize';
@@ -20,8 +20,9 @@ import { CameraStatusOverlay } from './CameraStatusOverlay';
 import { CountdownRing } from './CountdownRing';
 import { CropMask } from './CropMask';
 import { LayoutOverlay } from './LayoutOverlay';
-import { SessionPrompt } from './SessionPrompt';
+import { PoseIdea } from './PoseIdea';
 import { ViewfinderSliders } from './ViewfinderSliders';
+import { WaitingHint } from './WaitingHint';
 
 /** Assumed until the camera reports its own. */
 const DEFAULT_ASPECT_RATIO = 4 / 3;
@@ -35,7 +36,7 @@ interface Props {
 }
 
 export const Viewfinder = ({ cropRef, isAdjustable }: Props): ReactElement => {
-  const [size, handleLayout] = useElementSize();
+  const [areaSize, handleLayout] = useElementSize();
   const isSideways = useIsSideways();
   const layoutId = useViewfinderLayoutId();
   const hasSession = useSessionStore(({ session }) => session !== null);
@@ -47,54 +48,46 @@ export const Viewfinder = ({ cropRef, isAdjustable }: Props): ReactElement => {
 
   const photo = getPhotoProportions(aspectRatio, isSideways);
   const geometry =
-    size && computeViewfinderGeometry(size, photo, LAYOUTS[layoutId].cell);
-  const { width = 0, height = 0 } = size ?? {};
+    areaSize &&
+    computeViewfinderGeometry(areaSize, photo, LAYOUTS[layoutId].cell);
+  const { width = 0, height = 0 } = areaSize ?? {};
   const isCompact = height < MIN_REGULAR_HEIGHT;
+  const ringDiameter = clamp(Math.min(width, height) * 0.31, 96, 200);
 
   return (
     <View
-      className={`flex-1 overflow-hidden rounded-lg ${usesScreenTorch ? 'bg-white p-6' : 'bg-black p-0'}`}
+      className={`flex-1 rounded-lg ${usesScreenTorch ? 'bg-white p-6' : 'bg-transparent p-0'}`}
     >
-      <View
-        testID="viewfinder"
-        onLayout={handleLayout}
-        className="flex-1 overflow-hidden"
-      >
-        <CameraFeed previewRect={geometry?.previewRect ?? null} />
-        <CameraStatusOverlay />
-        {geometry && (
-          <CropMask
-            cropRect={geometry.cropRect}
-            cropRef={cropRef}
-            isLit={usesScreenTorch}
-          />
-        )}
-        {!hasSession && (
-          <LayoutOverlay layoutId={layoutId} isCompact={isCompact} />
-        )}
-        {/* Upright, the lens is above the middle. Sideways, the faces are there. */}
+      <View onLayout={handleLayout} className="flex-1 justify-center">
         <View
-          className={`absolute inset-x-3 top-2 pointer-events-none ${isSideways ? 'items-start' : 'items-center'}`}
+          className="flex-1 overflow-hidden rounded-lg bg-black"
+          style={{ maxHeight: geometry?.height }}
         >
-          <CountdownRing
-            diameter={clamp(Math.min(width, height) * 0.31, 96, 200)}
-          />
-        </View>
-        <View style={styles.bottomOverlay}>
-          <SessionPrompt isCompact={isCompact} />
-          {isAdjustable && <ViewfinderSliders isCompact={isCompact} />}
+          <CameraFeed previewRect={geometry?.previewRect ?? null} />
+          <CameraStatusOverlay />
+          {geometry && (
+            <CropMask
+              cropRect={geometry.cropRect}
+              cropRef={cropRef}
+              isLit={usesScreenTorch}
+            />
+          )}
+          {!hasSession && (
+            <LayoutOverlay layoutId={layoutId} isCompact={isCompact} />
+          )}
+          {/* Upright, the lens is above the middle. Sideways, the faces are there. */}
+          <View
+            className={`absolute inset-x-3 top-2 pointer-events-none ${isSideways ? 'items-start' : 'items-center'}`}
+          >
+            <CountdownRing diameter={ringDiameter} />
+            <WaitingHint />
+          </View>
+          <View className="absolute inset-x-0 bottom-0">
+            <PoseIdea fontSize={Math.round(ringDiameter * 0.27)} />
+            {isAdjustable && <ViewfinderSliders isCompact={isCompact} />}
+          </View>
         </View>
       </View>
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  bottomOverlay: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    pointerEvents: 'box-none',
-  },
-});

@@ -9,6 +9,8 @@ import { Slider, type SliderProps } from '@/components/Slider';
 import { setExposure, setZoom, useCameraStore } from '@/stores/camera.store';
 
 const STEP = 0.1;
+/** The slider library reads a value of 0 as unset, so the exposure slider runs from 0 to 2. */
+const EXPOSURE_OFFSET = 1;
 const SCRIM_COLORS = ['#00000000', '#00000099', '#000000B3'] as const;
 const SCRIM_LOCATIONS = [0, 0.45, 1] as const;
 
@@ -86,11 +88,11 @@ export const ViewfinderSliders = ({
             icon="white-balance-sunny"
             isCompact={isCompact}
             label={t('camera.exposure')}
-            value={exposure}
+            value={exposure + EXPOSURE_OFFSET}
             valueText={t(exposureKey, { value: shownExposure })}
-            min={-1}
-            max={1}
-            onChange={setExposure}
+            min={0}
+            max={2 * EXPOSURE_OFFSET}
+            onChange={(value) => setExposure(value - EXPOSURE_OFFSET)}
           />
         )}
       </View>

@@ -16,11 +16,11 @@ import { exportStrip } from '@/rendering/exportStrip';
 const ORIENTATIONS = {
   upright: {
     viewfinder: { width: 390, height: 540 },
-    photo: { width: 480, height: 640 },
+    photo: { width: 240, height: 320 },
   },
   sideways: {
     viewfinder: { width: 500, height: 360 },
-    photo: { width: 640, height: 480 },
+    photo: { width: 320, height: 240 },
   },
 };
 
@@ -56,7 +56,11 @@ const measureExportedEdges = async (layoutId, photo) => {
     shotCount: 1,
     locale: 'en-US',
   });
-  const design = { ...draft.design, radius: 0 };
+  const design = {
+    ...draft.design,
+    radius: 0,
+    caption: { ...draft.design.caption, mode: 'none' },
+  };
   const { cellRects } = computeStripGeometry(design);
 
   const { image } = await exportStrip(
