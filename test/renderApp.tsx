@@ -24,6 +24,7 @@ export const reportLayout = async (size = { width: 390, height: 500 }) => {
   );
   for (const view of views) {
     fireEvent(view, 'layout', {
+      persist: () => {},
       nativeEvent: { layout: { x: 0, y: 0, ...size } },
     });
   }

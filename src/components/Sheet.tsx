@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useId, useState } from 'react';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { registerOpenSheet } from '@/stores/sheet.store';
@@ -17,6 +17,7 @@ import {
  */
 export const Sheet = (props: SheetProps): ReactElement | null => {
   const isOpen = useIsFocused() && props.isOpen;
+  const sheetId = useId();
   const [wasOpen, setWasOpen] = useState(false);
   const [isMounted, setIsMounted] = useState(false);
   const [openCount, setOpenCount] = useState(0);
@@ -43,7 +44,12 @@ export const Sheet = (props: SheetProps): ReactElement | null => {
   if (!isMounted) return null;
   return (
     <Portal>
-      <SheetSurface key={openCount} {...props} isOpen={isOpen} />
+      {/* The portal host renders all sheets as siblings, and each opening is a new surface. */}
+      <SheetSurface
+        key={`${sheetId}-${openCount}`}
+        {...props}
+        isOpen={isOpen}
+      />
     </Portal>
   );
 };

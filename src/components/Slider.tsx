@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 
 import { clamp } from '@/helpers/clamp';
-import { colors } from '@/theme/tokens';
+import { colors, type ColorToken } from '@/theme/tokens';
 
 /** A screen reader crosses the range in at most this many swipes. */
 const MAX_ACCESSIBLE_STEP_COUNT = 20;
@@ -20,6 +20,7 @@ export interface SliderProps {
   onChange: (value: number) => void;
   /** Called once, with the final value of a drag. */
   onCommit?: (value: number) => void;
+  trackColor?: ColorToken;
 }
 
 export const Slider = ({
@@ -31,11 +32,18 @@ export const Slider = ({
   step,
   onChange,
   onCommit,
+  trackColor = 'outline',
 }: SliderProps): ReactElement => {
+  // The native slider counts steps from 0, because it reads a value of 0 as "not set".
+  const stepCount = Math.round((max - min) / step);
+  const stepIndex = Math.round((value - min) / step);
+  const getStepValue = (index: number): number =>
+    Number((min + clamp(Math.round(index), 0, stepCount) * step).toFixed(6));
+
   const handleAccessibilityAction = (event: AccessibilityActionEvent): void => {
     const direction = event.nativeEvent.actionName === 'increment' ? 1 : -1;
-    const stepCount = Math.ceil((max - min) / step / MAX_ACCESSIBLE_STEP_COUNT);
-    const nextValue = clamp(value + direction * stepCount * step, min, max);
+    const stride = Math.ceil(stepCount / MAX_ACCESSIBLE_STEP_COUNT);
+    const nextValue = getStepValue(stepIndex + direction * stride);
     onChange(nextValue);
     onCommit?.(nextValue);
   };
@@ -47,8 +55,8 @@ export const Slider = ({
       role="slider"
       aria-label={label}
       aria-valuemin={0}
-      aria-valuemax={Math.round((max - min) / step)}
-      aria-valuenow={Math.round((value - min) / step)}
+      aria-valuemax={stepCount}
+      aria-valuenow={stepIndex}
       aria-valuetext={valueText}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={handleAccessibilityAction}
@@ -57,15 +65,15 @@ export const Slider = ({
       <View aria-hidden>
         <NativeSlider
           tapToSeek
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
+          value={stepIndex}
+          minimumValue={0}
+          maximumValue={stepCount}
+          step={1}
           minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.outline}
+          maximumTrackTintColor={colors[trackColor]}
           thumbTintColor={colors.white}
-          onValueChange={onChange}
-          onSlidingComplete={onCommit}
+          onValueChange={(index) => onChange(getStepValue(index))}
+          onSlidingComplete={(index) => onCommit?.(getStepValue(index))}
           style={{ height: 44 }}
         />
       </View>
