@@ -11,10 +11,8 @@ import {
   readDraftRecord,
 } from './storage/draftRecord';
 import { finishSave } from './storage/finishSave';
-import { runWithLibraryLock } from './storage/libraryLock';
 import { readSettings, readStats } from './storage/libraryRecords';
 import { openLibrary } from './storage/openLibrary';
-import { keepStripVersion } from './storage/stripFiles';
 import { findStrip } from './storage/stripRecords';
 import { expireTemporaryFiles } from './temporaryFiles';
 
@@ -28,18 +26,15 @@ const loadStats = async (services: Services): Promise<void> => {
   if (stats) useStatsStore.setState(stats);
 };
 
-/** Completes a save that committed before the app was killed, and undoes one that did not. */
-const resolvePendingSave = (
+/** Discards a draft whose save committed before the app was killed, so that it is not saved twice. */
+const resolvePendingSave = async (
   services: Services,
   { stripId, filePath, isFirstSave }: NonNullable<DraftRecord['pendingSave']>,
-): Promise<void> =>
-  runWithLibraryLock(services, async (libraryId) => {
-    const strip = await findStrip(services, libraryId, stripId);
-    if (!strip) return;
-    await runBestEffort(() => keepStripVersion(services, libraryId, strip));
-    if (strip.filePath === filePath)
-      await finishSave(services, strip, isFirstSave);
-  });
+): Promise<void> => {
+  const strip = await findStrip(services, await openLibrary(services), stripId);
+  if (strip?.filePath === filePath)
+    await finishSave(services, strip, isFirstSave);
+};
 
 const loadDraft = async (services: Services): Promise<void> => {
   const record = await readDraftRecord(services);

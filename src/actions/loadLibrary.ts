@@ -5,6 +5,7 @@ import { useLibraryStore } from '@/stores/library.store';
 
 import { cleanUpLibraries } from './storage/cleanUpLibraries';
 import { runWithLibraryLock } from './storage/libraryLock';
+import { cleanUpOverwrites } from './storage/overwriteStrip';
 import { purgeStaging } from './storage/staging';
 import { readLibraryContents, writeStripKeys } from './storage/stripRecords';
 import { purgeExpiredFiles } from './temporaryFiles';
@@ -27,6 +28,7 @@ const readAndRepairLibrary = async (
   await runBestEffort(() =>
     cleanUpLibraries(services, libraryId, directoryIds),
   );
+  await runBestEffort(() => cleanUpOverwrites(services, libraryId));
   await purgeStaging(services);
   await runBestEffort(() => purgeExpiredFiles(services));
   await runBestEffort(() =>

@@ -14,9 +14,9 @@ const MAX_RECORD_BYTE_COUNT = 1_000_000;
 /** An absolute path, a drive letter or a `..` segment. */
 const UNSAFE_PATH_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
-/** Some Windows tools write backslashes, although the zip format requires slashes. */
-export const normalizeEntryPath = (path: string): string =>
-  path.replace(/\\/g, '/');
+/** Some Windows tools write backslashes, and `tar` starts each path with `./`. */
+const normalizeEntryPath = (path: string): string =>
+  path.replace(/\\/g, '/').replace(/^\.\//, '');
 
 const getDepth = (entry: ArchiveEntry): number =>
   normalizeEntryPath(entry.path).split('/').length;

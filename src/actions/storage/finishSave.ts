@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 import { discardDraft } from '../draft';
 import { recordStripMade } from '../recordStats';
 import { updateSettings } from '../updateSettings';
+import { hasDraftRecord } from './draftRecord';
 
 /** The steps after `strip` is committed. Launch runs them if the app was killed first. Never rejects. */
 export const finishSave = async (
@@ -15,9 +16,8 @@ export const finishSave = async (
   await updateSettings(services, {
     lastStyle: { frameId, customFrame, filterId, font: caption.font },
   });
-  // Counting follows the discard, so that a kill between the two cannot count the strip twice.
   await discardDraft(services);
-  if (isFirstSave) {
-    await recordStripMade(services, strip);
-  }
+  // While the draft's record remains, the next launch repeats these steps and counts the strip.
+  const isRepeated = await hasDraftRecord(services).catch(() => true);
+  if (isFirstSave && !isRepeated) await recordStripMade(services, strip);
 };

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { useIsSideways } from '@/hooks/useIsSideways';
 import { useLibraryStore } from '@/stores/library.store';
 
 import { ThumbnailFan } from './ThumbnailFan';
@@ -12,35 +13,39 @@ import { ThumbnailFan } from './ThumbnailFan';
 export const LibraryOverview = (): ReactElement => {
   const { t } = useTranslation();
   const summaries = useLibraryStore((state) => state.summaries);
+  const isSideways = useIsSideways();
   const isEmpty = summaries.length === 0;
+  const alignmentClass = isSideways ? 'text-left' : 'text-center';
   return (
-    <View className="items-center gap-1">
-      <View className="pb-3">
-        {isEmpty ? (
-          <View className="mt-2 size-24 items-center justify-center rounded-full bg-control">
-            <Icon name="folder-zip-outline" size={44} color="accent" />
-          </View>
-        ) : (
-          <ThumbnailFan summaries={summaries} />
-        )}
+    <View
+      className={`items-center justify-center ${isSideways ? 'flex-row gap-8' : 'flex-col gap-4'}`}
+    >
+      {isEmpty ? (
+        <View className="size-24 items-center justify-center rounded-full bg-control">
+          <Icon name="folder-zip-outline" size={44} color="accent" />
+        </View>
+      ) : (
+        <ThumbnailFan summaries={summaries} />
+      )}
+      <View className="max-w-72 shrink gap-1">
+        <AppText
+          role="heading"
+          size="lg"
+          weight="extrabold"
+          className={alignmentClass}
+        >
+          {isEmpty
+            ? t('backup.create.emptyTitle')
+            : t('common.stripCount', { count: summaries.length })}
+        </AppText>
+        <AppText size="sm" color="muted" className={alignmentClass}>
+          {t(
+            isEmpty
+              ? 'backup.create.emptyDescription'
+              : 'backup.create.description',
+          )}
+        </AppText>
       </View>
-      <AppText
-        role="heading"
-        size="lg"
-        weight="extrabold"
-        className="text-center"
-      >
-        {isEmpty
-          ? t('backup.create.emptyTitle')
-          : t('common.stripCount', { count: summaries.length })}
-      </AppText>
-      <AppText size="sm" color="muted" className="max-w-80 text-center">
-        {t(
-          isEmpty
-            ? 'backup.create.emptyDescription'
-            : 'backup.create.description',
-        )}
-      </AppText>
     </View>
   );
 };

@@ -6,7 +6,7 @@ import { computeContainedRect } from '@/helpers/rect';
 import type { StripSummary } from '@/models/stripSummary';
 
 const MAX_THUMBNAIL_COUNT = 3;
-const THUMBNAIL_BOUNDS = { width: 88, height: 132 };
+const THUMBNAIL_BOUNDS = { width: 80, height: 132 };
 const ROTATION_STEP_DEGREES = 9;
 
 interface Props {

@@ -1,0 +1,182 @@
+import { createTestServices } from '@test/createTestServices';
+import { advanceTime, renderApp } from '@test/renderApp';
+import { seedStrips } from '@test/seedStrips';
+import {
+  createBackupBytes,
+  createPickedDocument,
+} from '@test/storage/backupFiles';
+import { getStripIds } from '@test/storage/libraryState';
+import { resetStores } from '@test/zustandMock';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getStripFilePath } from '@/actions/stripPaths';
+
+let backupBytes;
+
+beforeAll(async () => {
+  const otherPhone = createTestServices();
+  await seedStrips(otherPhone, [
+    { id: 'shared' },
+    { id: 'new-1' },
+    { id: 'new-2' },
+  ]);
+  backupBytes = await createBackupBytes(otherPhone);
+  resetStores();
+});
+
+const pressButton = async (name) => {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(1000);
+};
+
+const openScreen = async (services = createTestServices()) => {
+  await seedStrips(services, [{ id: 'local' }, { id: 'shared' }]);
+  await renderApp(services, '/backup');
+  await advanceTime(500);
+  return services;
+};
+
+const pickFile = async (services, bytes) => {
+  services.documentPicker.pickZipFile.mockResolvedValueOnce(
+    createPickedDocument(services, bytes),
+  );
+  await pressButton('Restore');
+};
+
+/** Makes the zip step wait until it is cancelled. */
+const stallZip = ({ archive }) =>
+  jest
+    .spyOn(archive, 'createZip')
+    .mockImplementation(
+      (_sources, _zipPath, { signal }) =>
+        new Promise((_resolve, reject) =>
+          signal.addEventListener('abort', reject),
+        ),
+    );
+
+describe('Create backup', () => {
+  it('shares one dated zip', async () => {
+    const services = await openScreen();
+
+    await pressButton('Create backup');
+
+    expect(services.sharing.sharedFiles).toMatchObject([
+      { name: expect.stringMatching(/^FourCut-backup-\d{4}-\d\d-\d\d\.zip$/) },
+    ]);
+  });
+
+  it('says how many strips were left out', async () => {
+    const services = await openScreen();
+    await services.files.delete(getStripFilePath('local', 'cut-1.jpg'));
+
+    await pressButton('Create backup');
+
+    expect(screen.getByText(/^1 strip was left out/)).toBeOnTheScreen();
+  });
+
+  it('can share the same zip again after the share sheet failed', async () => {
+    const services = await openScreen();
+    services.sharing.shareFiles.mockRejectedValueOnce(
+      new Error('No share sheet'),
+    );
+    await pressButton('Create backup');
+
+    await pressButton('Share again');
+
+    expect(services.sharing.sharedFiles).toHaveLength(1);
+  });
+
+  it('shares nothing when it is cancelled', async () => {
+    const services = await openScreen();
+    stallZip(services);
+    await pressButton('Create backup');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Backup cancelled')).toBeOnTheScreen();
+    expect(services.sharing.shareFiles).not.toHaveBeenCalled();
+  });
+
+  it('keeps the screen awake only while it runs', async () => {
+    const services = await openScreen();
+    const releaseScreen = jest.fn();
+    services.display.keepScreenAwake.mockReturnValueOnce(releaseScreen);
+    stallZip(services);
+
+    await pressButton('Create backup');
+    const releaseCountWhileRunning = releaseScreen.mock.calls.length;
+    await pressButton('Cancel');
+
+    expect(releaseCountWhileRunning).toBe(0);
+    expect(releaseScreen).toHaveBeenCalledTimes(1);
+  });
+
+  it('can be retried after a failure', async () => {
+    const services = await openScreen();
+    jest
+      .spyOn(services.archive, 'createZip')
+      .mockRejectedValueOnce(new Error('Disk full'));
+    await pressButton('Create backup');
+
+    await pressButton('Retry');
+
+    expect(services.sharing.sharedFiles).toHaveLength(1);
+  });
+});
+
+describe('Restore', () => {
+  it('shows what the backup holds and what Replace removes', async () => {
+    const services = await openScreen();
+
+    await pickFile(services, backupBytes);
+
+    expect(screen.getByText(/^3 strips · \d+ KB$/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Removes your 2 current strips/),
+    ).toBeOnTheScreen();
+  });
+
+  it('reports the added and skipped counts of a merge', async () => {
+    const services = await openScreen();
+    await pickFile(services, backupBytes);
+
+    await pressButton('Merge');
+
+    expect(screen.getByText('Added: 2 · Already here: 1')).toBeOnTheScreen();
+  });
+
+  it('replaces only after a confirmation', async () => {
+    const services = await openScreen();
+    await pickFile(services, backupBytes);
+
+    await pressButton('Replace');
+    const idsBeforeConfirming = getStripIds();
+    await pressButton('Replace');
+
+    expect(idsBeforeConfirming).toEqual(['local', 'shared']);
+    expect(getStripIds()).toEqual(['shared', 'new-1', 'new-2']);
+  });
+
+  it('gives the cause when the file cannot be read', async () => {
+    const services = await openScreen();
+
+    await pickFile(services, backupBytes.slice(0, 100));
+
+    expect(screen.getByText('Backup could not be read')).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^This isn’t a complete zip file/),
+    ).toBeOnTheScreen();
+  });
+
+  it('is not offered while the library cannot be read', async () => {
+    const services = createTestServices();
+    jest
+      .spyOn(services.keyValue, 'multiGet')
+      .mockRejectedValue(new Error('I/O error'));
+
+    await openScreen(services);
+
+    expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+});
