@@ -5,7 +5,7 @@ import type { Services } from '@/services/services';
 
 import { readStrip } from './readStrip';
 import { getStripCellSources } from './stripPaths';
-import { createTemporaryPath } from './temporaryFiles';
+import { writeExportFile } from './writeExportFile';
 
 /** Renders a strip's story image to a temporary file, which the caller deletes. */
 export const createStoryFile = async (
@@ -23,7 +23,5 @@ export const createStoryFile = async (
     'jpg',
     'Story',
   );
-  const path = createTemporaryPath(fileName);
-  await services.files.writeBytes(path, bytes);
-  return { path, fileName };
+  return writeExportFile(services, fileName, bytes);
 };

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
+import { toggleSetItem } from '@/helpers/toggleSetItem';
 import type { StripSummary } from '@/models/stripSummary';
 
 export interface StripSelection {
@@ -27,11 +28,7 @@ export const useStripSelection = (
     visibleStrips.length > 0 && selectedStrips.length === visibleStrips.length;
 
   const toggleStrip = useCallback((stripId: string) => {
-    setSelectedIds((previousIds) => {
-      const nextIds = new Set(previousIds);
-      if (!nextIds.delete(stripId)) nextIds.add(stripId);
-      return nextIds;
-    });
+    setSelectedIds((previousIds) => toggleSetItem(previousIds, stripId));
   }, []);
 
   return {

@@ -1,61 +1,27 @@
-import { memo, type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { FrameSwatch } from '@/components/FrameSwatch';
-import { LayoutDiagram } from '@/components/LayoutDiagram';
-import { FRAME_IDS, resolveFrame } from '@/models/frame';
-import { LAYOUT_IDS } from '@/models/layout';
-import { filterStrips, type LibraryFilter } from '@/models/libraryView';
-import { useLibraryStore } from '@/stores/library.store';
 import {
   updateLibraryFilter,
   useLibraryViewStore,
 } from '@/stores/libraryView.store';
 
-import { FilterSheet } from './FilterSheet';
+import type { FilterSheetName } from './FilterSheets';
 
-export const FilterBar = memo(function FilterBar(): ReactElement {
+interface Props {
+  onOpenSheet: (name: FilterSheetName) => void;
+}
+
+export const FilterBar = ({ onOpenSheet }: Props): ReactElement => {
   const { t } = useTranslation();
-  const summaries = useLibraryStore((state) => state.summaries);
-  const filter = useLibraryViewStore((state) => state.filter);
-  const { isFavouritesOnly, layoutId, frameId } = filter;
-  const [openSheet, setOpenSheet] = useState<'layout' | 'frame' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
-  const countStrips = (patch: Partial<LibraryFilter>): number =>
-    filterStrips(summaries, { ...filter, ...patch }).length;
-
-  // Counting reads the whole library for each option, so only the open sheet has options.
-  const layoutOptions = (openSheet === 'layout' ? LAYOUT_IDS : []).map(
-    (id) => ({
-      id,
-      name: t(`layouts.${id}`),
-      picture: (
-        <LayoutDiagram
-          layoutId={id}
-          maxWidth={48}
-          maxHeight={48}
-          frameColor={id === layoutId ? 'accent' : 'muted'}
-        />
-      ),
-      stripCount: countStrips({ layoutId: id }),
-    }),
+  const { isFavouritesOnly, layoutId, frameId } = useLibraryViewStore(
+    (state) => state.filter,
   );
-  const frameOptions = (openSheet === 'frame' ? FRAME_IDS : []).map((id) => ({
-    id,
-    name: t(`frames.${id}`),
-    picture: (
-      <FrameSwatch
-        frame={resolveFrame({ frameId: id, customFrame: null })}
-        size={42}
-      />
-    ),
-    stripCount: countStrips({ frameId: id }),
-  }));
 
   return (
-    <View className="shrink">
+    <View className="min-h-11 shrink">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -74,31 +40,15 @@ export const FilterBar = memo(function FilterBar(): ReactElement {
           trailingIcon="chevron-down"
           label={layoutId ? t(`layouts.${layoutId}`) : t('library.layout')}
           isSelected={layoutId !== null}
-          onPress={() => setOpenSheet('layout')}
+          onPress={() => onOpenSheet('layout')}
         />
         <Chip
           trailingIcon="chevron-down"
           label={frameId ? t(`frames.${frameId}`) : t('library.frame')}
           isSelected={frameId !== null}
-          onPress={() => setOpenSheet('frame')}
+          onPress={() => onOpenSheet('frame')}
         />
       </ScrollView>
-      <FilterSheet
-        isOpen={openSheet === 'layout'}
-        onClose={closeSheet}
-        title={t('library.layout')}
-        options={layoutOptions}
-        selectedId={layoutId}
-        onSelect={(id) => updateLibraryFilter({ layoutId: id })}
-      />
-      <FilterSheet
-        isOpen={openSheet === 'frame'}
-        onClose={closeSheet}
-        title={t('library.frame')}
-        options={frameOptions}
-        selectedId={frameId}
-        onSelect={(id) => updateLibraryFilter({ frameId: id })}
-      />
     </View>
   );
-});
+};

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -8,7 +9,9 @@ import { PressableScale } from '@/components/PressableScale';
 import { Sheet } from '@/components/Sheet';
 import { sumBy } from '@/helpers/sumBy';
 
-export interface FilterOption<Id> {
+const MIN_FOUR_COLUMN_WIDTH = 375;
+
+interface FilterOption<Id> {
   id: Id;
   name: string;
   picture: ReactElement;
@@ -34,6 +37,8 @@ export const FilterSheet = <Id extends string>({
   ...sheetProps
 }: Props<Id>): ReactElement => {
   const { t } = useTranslation();
+  const widthClass =
+    useSafeAreaFrame().width < MIN_FOUR_COLUMN_WIDTH ? 'w-1/3' : 'w-1/4';
   const allOption: FilterOption<null> = {
     id: null,
     name: t('library.all'),
@@ -50,9 +55,13 @@ export const FilterSheet = <Id extends string>({
       >
         {[allOption, ...options].map(({ id, name, picture, stripCount }) => {
           const isSelected = id === selectedId;
+          const idleClass =
+            stripCount > 0
+              ? 'border-outline bg-control'
+              : 'border-control bg-surface';
           const countText = t('common.stripCount', { count: stripCount });
           return (
-            <View key={id} className="w-1/4 min-w-[88px] grow p-1">
+            <View key={id} className={`p-1 ${widthClass}`}>
               <PressableScale
                 role="radio"
                 aria-checked={isSelected}
@@ -61,13 +70,9 @@ export const FilterSheet = <Id extends string>({
                   onSelect(id);
                   sheetProps.onClose();
                 }}
-                className={`grow items-center rounded-tile border-2 px-0.5 py-2 ${isSelected ? 'border-accent bg-accentSurface' : 'border-control bg-control'}`}
+                className={`grow items-center rounded-tile border-2 px-0.5 py-2 ${isSelected ? 'border-accent bg-accentSurface' : idleClass}`}
               >
-                <View
-                  className={`mb-1.5 h-12 justify-center ${stripCount === 0 ? 'opacity-40' : 'opacity-100'}`}
-                >
-                  {picture}
-                </View>
+                <View className="mb-1.5 h-12 justify-center">{picture}</View>
                 <AppText
                   size="xs"
                   weight="bold"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -13,6 +13,7 @@ import {
 import { showToast } from '@/stores/toast.store';
 
 import { FilterBar } from './FilterBar';
+import { type FilterSheetName,FilterSheets } from './FilterSheets';
 
 /** From this width in points, the filters share the title's row. */
 const MIN_SINGLE_ROW_WIDTH = 800;
@@ -30,6 +31,8 @@ export const LibraryHeader = ({
   const { t } = useTranslation();
   const sortOrder = useLibraryViewStore((state) => state.sortOrder);
   const isSingleRow = useSafeAreaFrame().width >= MIN_SINGLE_ROW_WIDTH;
+  const [openSheet, setOpenSheet] = useState<FilterSheetName | null>(null);
+  const filterBar = <FilterBar onOpenSheet={setOpenSheet} />;
   const count = selection.selectedStrips.length;
 
   const handleSort = (): void =>
@@ -47,7 +50,7 @@ export const LibraryHeader = ({
           leading="close"
           onLeadingPress={selection.endSelection}
         >
-          {isSingleRow && <FilterBar />}
+          {isSingleRow && filterBar}
           <Chip
             label={t(
               selection.isAllSelected
@@ -59,13 +62,9 @@ export const LibraryHeader = ({
         </Header>
       ) : (
         <Header title={t('common.library')}>
-          {isSingleRow && <FilterBar />}
+          {isSingleRow && filterBar}
           <IconButton
-            icon={
-              sortOrder === 'newest'
-                ? 'sort-calendar-descending'
-                : 'sort-calendar-ascending'
-            }
+            icon={sortOrder === 'newest' ? 'sort-descending' : 'sort-ascending'}
             label={t('library.sort')}
             valueText={t(`library.sortOrders.${sortOrder}`)}
             color={sortOrder === 'newest' ? 'foreground' : 'accent'}
@@ -79,7 +78,8 @@ export const LibraryHeader = ({
           />
         </Header>
       )}
-      {!isSingleRow && <FilterBar />}
+      {!isSingleRow && filterBar}
+      <FilterSheets openSheet={openSheet} onClose={() => setOpenSheet(null)} />
     </>
   );
 };

@@ -80,7 +80,7 @@ export const StripTile = memo(function StripTile({
         fallback={<MissingThumbnail />}
       />
       {summary.favourite && (
-        <View className="absolute bottom-1 left-1 size-[22px] items-center justify-center rounded-full bg-surface">
+        <View className="absolute bottom-1 left-1 size-[22px] items-center justify-center rounded-full bg-control">
           <Icon name="heart" size={15} color="favourite" />
         </View>
       )}

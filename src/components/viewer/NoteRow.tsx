@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { saveNote } from '@/actions/saveNote';
 import { AppText } from '@/components/AppText';
-import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { PressableScale } from '@/components/PressableScale';
 import { useServices } from '@/hooks/useServices';
 import { useNoteStore } from '@/stores/note.store';
@@ -30,7 +30,7 @@ export const NoteRow = ({ stripId, text, onEdit }: Props): ReactElement => {
         aria-label={text ? t('note.edit', { note: text }) : undefined}
         pressedScale={0.99}
         onPress={onEdit}
-        className="min-h-12 flex-1 flex-row items-center gap-2.5"
+        className="min-h-[52px] flex-1 flex-row items-center gap-2.5"
       >
         <Icon
           name={text ? 'note-text-outline' : 'note-plus-outline'}
@@ -53,7 +53,8 @@ export const NoteRow = ({ stripId, text, onEdit }: Props): ReactElement => {
         </View>
       </PressableScale>
       {hasSaveFailed && (
-        <Chip
+        <IconButton
+          icon="refresh"
           label={t('common.retry')}
           onPress={() => void saveNote(services, stripId)}
         />

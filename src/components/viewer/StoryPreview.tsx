@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { ButtonStack } from '@/components/ButtonStack';
 import type { FileExport } from '@/components/export/useFileExport';
 import { LoadingState } from '@/components/LoadingState';
+import { useIsSideways } from '@/hooks/useIsSideways';
 import { useServices } from '@/hooks/useServices';
 import { useStoryImage } from '@/hooks/useStoryImage';
 
@@ -28,6 +29,7 @@ export const StoryPreview = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { files } = useServices();
+  const isSideways = useIsSideways();
   const frame = useSafeAreaFrame();
   const storyImage = useStoryImage(stripId);
 
@@ -47,7 +49,6 @@ export const StoryPreview = ({
   }
 
   const file = storyImage.status === 'ready' ? storyImage.file : null;
-  const isSideways = frame.width > frame.height;
   const height = Math.min(frame.height * 0.55, MAX_PREVIEW_HEIGHT);
   return (
     <View

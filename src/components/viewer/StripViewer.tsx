@@ -1,11 +1,9 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsSideways } from '@/hooks/useIsSideways';
 import { useViewerPages } from '@/hooks/useViewerPages';
 
 import { PageButtons } from './PageButtons';
@@ -28,7 +26,7 @@ export const StripViewer = ({
 }: Props): ReactElement | null => {
   const goBack = useEffectEvent(useGoBack());
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const isSideways = useIsSideways();
   const { pages, pageIndex, setPageIndex } = useViewerPages(initialStripId);
   const [isEditingNote, setIsEditingNote] = useState(false);
   const summary = pages.at(pageIndex);
@@ -39,7 +37,6 @@ export const StripViewer = ({
   }, [isEmpty]);
 
   if (isEmpty) return null;
-  const isSideways = frame.width > frame.height;
   const columnStyle = {
     width: isSideways ? SIDE_COLUMN_WIDTH : '100%',
   } as const;

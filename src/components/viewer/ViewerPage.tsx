@@ -25,7 +25,7 @@ interface Props {
 const MissingFile = (): ReactElement => {
   const { t } = useTranslation();
   return (
-    <View className="max-w-72 items-center gap-2">
+    <View className="max-w-64 items-center gap-2">
       <View className="mb-2 size-20 items-center justify-center rounded-full bg-control">
         <Icon name="image-off-outline" size={36} color="accent" />
       </View>

@@ -1,0 +1,225 @@
+import { buildStrip } from '@test/buildStrip';
+import { createTestServices } from '@test/createTestServices';
+import { advanceTime, renderApp } from '@test/renderApp';
+import { seedStrips } from '@test/seedStrips';
+import { resetStores } from '@test/zustandMock';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { useLibraryStore } from '@/stores/library.store';
+
+const TILE_NAME = /, January \d+, 2027/;
+
+const STRIPS = [
+  { layoutId: 'strip4', frameId: 'blush', favourite: true },
+  { layoutId: 'polaroid', frameId: 'blush' },
+  { layoutId: 'square', frameId: 'mint', favourite: true },
+];
+
+const renderLibrary = async (services) => {
+  await renderApp(services, '/library');
+  await advanceTime(100);
+};
+
+const openLibrary = async () => {
+  const services = createTestServices();
+  const strips = await seedStrips(services, STRIPS);
+  await renderLibrary(services);
+  return { services, strips };
+};
+
+const press = async (name, role = 'button', container = screen) => {
+  fireEvent.press(container.getByRole(role, { name }));
+  await advanceTime(300);
+};
+
+const confirmDeletion = async () => {
+  await press('Delete');
+  await press(
+    'Delete',
+    'button',
+    within(screen.getByLabelText(/^Delete .*\?$/)),
+  );
+};
+
+const selectAllStrips = async () => {
+  await press('Select');
+  await press('Select all');
+};
+
+const getTileLayouts = () =>
+  screen
+    .queryAllByLabelText(TILE_NAME)
+    .map((tile) => tile.props.accessibilityLabel.split(',')[0]);
+
+describe('browsing', () => {
+  test('Sort reverses the order', async () => {
+    await openLibrary();
+
+    await press('Sort');
+
+    expect(getTileLayouts()).toEqual(['Square', 'Polaroid', '4-cut strip']);
+  });
+
+  test('the favourite and frame filters combine', async () => {
+    await openLibrary();
+
+    await press('Favourites', 'checkbox');
+    await press('Frame');
+    await press('Blush, 1 strip', 'radio');
+
+    expect(getTileLayouts()).toEqual(['4-cut strip']);
+  });
+
+  test('Clear filters restores the grid when nothing matches', async () => {
+    await openLibrary();
+    await press('Layout');
+    await press('Single, 0 strips', 'radio');
+
+    await press('Clear filters');
+
+    expect(getTileLayouts()).toHaveLength(3);
+  });
+
+  test('Retry shows the strips after a failed read', async () => {
+    const services = createTestServices();
+    await seedStrips(services, STRIPS);
+    resetStores();
+    const listSpy = jest
+      .spyOn(services.files, 'listDirectory')
+      .mockRejectedValue(new Error('I/O error'));
+    await renderLibrary(services);
+    listSpy.mockRestore();
+
+    await press('Retry');
+
+    expect(getTileLayouts()).toHaveLength(3);
+  });
+
+  test('mounts only the tiles near the screen among 5,000 strips', async () => {
+    await openLibrary();
+    const summaries = Array.from({ length: 5000 }, () => buildStrip());
+
+    act(() => useLibraryStore.setState({ summaries }));
+    await advanceTime(300);
+
+    expect(getTileLayouts().length).toBeGreaterThan(9);
+    expect(getTileLayouts().length).toBeLessThan(40);
+  });
+});
+
+describe('selection', () => {
+  test('Select all takes only the strips that the filter shows', async () => {
+    const { services } = await openLibrary();
+    await press('Favourites', 'checkbox');
+    await selectAllStrips();
+
+    await press('Share');
+
+    expect(services.sharing.sharedFiles).toHaveLength(2);
+  });
+
+  test('Delete spares a selected strip that a filter has since hidden', async () => {
+    await openLibrary();
+    await selectAllStrips();
+    await press('Favourites', 'checkbox');
+
+    await confirmDeletion();
+
+    await press('Clear filters');
+    expect(getTileLayouts()).toEqual(['Polaroid']);
+  });
+
+  test('the toolbar is disabled until a strip is selected', async () => {
+    await openLibrary();
+
+    await press('Select');
+
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+  });
+
+  test('declining the confirmation deletes nothing', async () => {
+    await openLibrary();
+    await selectAllStrips();
+    await press('Delete');
+
+    await press('Keep them');
+
+    expect(getTileLayouts()).toHaveLength(3);
+  });
+
+  test('a partial delete is reported by count, and the rest stays selected', async () => {
+    const { services } = await openLibrary();
+    await selectAllStrips();
+    jest
+      .spyOn(services.files, 'move')
+      .mockRejectedValueOnce(new Error('I/O error'));
+
+    await confirmDeletion();
+
+    expect(screen.getByText(/^Deleted 2 of 3\./)).toBeOnTheScreen();
+    expect(screen.getByText('1 selected')).toBeOnTheScreen();
+  });
+
+  test('a partial save is reported by count', async () => {
+    const { services } = await openLibrary();
+    await selectAllStrips();
+    services.gallery.saveFile.mockRejectedValueOnce(new Error('No space'));
+
+    await press('Save');
+
+    expect(screen.getByText(/^Saved 2 of 3\./)).toBeOnTheScreen();
+  });
+
+  test('a slow save shows its progress', async () => {
+    const { services } = await openLibrary();
+    await selectAllStrips();
+    services.gallery.saveFile
+      .mockResolvedValueOnce()
+      .mockReturnValueOnce(new Promise(() => {}));
+
+    await press('Save');
+
+    expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+  });
+
+  test('Print opens the print sheet with the selected strips', async () => {
+    const { strips } = await openLibrary();
+    await press('Select');
+    await press(/^Square/, 'checkbox');
+    await press(/^Polaroid/, 'checkbox');
+
+    await press('Print');
+
+    expect(screen).toHavePathname('/print');
+    expect(screen).toHaveSearchParams({
+      ids: `${strips[1].id},${strips[2].id}`,
+    });
+  });
+});
+
+describe('with the gallery permission denied', () => {
+  const openDeniedLibrary = async () => {
+    const { services } = await openLibrary();
+    services.gallery.requestPermission.mockResolvedValue(false);
+    await selectAllStrips();
+    return services;
+  };
+
+  test('Save offers the system settings instead of saving', async () => {
+    const services = await openDeniedLibrary();
+
+    await press('Save');
+    await press('Open Settings');
+
+    expect(services.system.openAppSettings).toHaveBeenCalled();
+    expect(services.gallery.savedFiles).toEqual([]);
+  });
+
+  test('Share still works', async () => {
+    const services = await openDeniedLibrary();
+
+    await press('Share');
+
+    expect(services.sharing.sharedFiles).toHaveLength(3);
+  });
+});
