@@ -95,7 +95,18 @@ export class AppDriver {
 
   private async loadPage(path: string): Promise<void> {
     const timeout = LAUNCH_TIMEOUT_MS;
-    await this.page.goto(path, { timeout });
+    const [bundleResponse] = await Promise.all([
+      this.page.waitForResponse(
+        (response) => response.request().resourceType() === 'script',
+        { timeout },
+      ),
+      this.page.goto(path, { timeout }),
+    ]);
+    if (bundleResponse.status() >= 400) {
+      throw new Error(
+        `The bundle failed with status ${bundleResponse.status()}; see Metro's output`,
+      );
+    }
     // Every screen has a button, and the first screen renders once storage is initialised.
     await this.page.getByRole('button').first().waitFor({ timeout });
   }
