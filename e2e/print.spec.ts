@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { captureDownload, captureDownloads } from './support/downloads';
+import { waitUntilSettled } from './support/settle';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
 
@@ -55,6 +56,19 @@ test('a swipe shows the next sheet', async ({ page, app }) => {
   await expect(
     page.getByText(t('print.position', { position: 2, totalCount: 2 })),
   ).toBeVisible();
+});
+
+test('a rotation keeps the current sheet', async ({ page, app }) => {
+  await app.launch({ path: THREE_STRIPS_PATH, strips: 3 });
+  await page.getByRole('radio', { name: '1' }).click();
+  await page.getByRole('button', { name: t('print.next') }).click();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await waitUntilSettled(page);
+
+  await expect(
+    page.getByRole('img', { name: t('print.preview', { position: 2 }) }),
+  ).toBeInViewport();
 });
 
 test('the picker mounts only the visible strips of a large library', async ({

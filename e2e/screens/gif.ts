@@ -1,32 +1,37 @@
+import type { Page } from '@playwright/test';
+
 import type { Scenario } from '../support/scenario';
 import { t } from '../support/translate';
 
 const GIF_PATH = '/gif/sample-1';
 
-const waitForPreview: Scenario['prepare'] = async ({ page }) => {
-  const preview = page.getByRole('button', { name: /the preview$/ });
-  await preview.locator('img').nth(3).waitFor({ state: 'attached' });
-};
+const waitForFrames = (page: Page, frameCount: number): Promise<void> =>
+  page
+    .getByRole('button', { name: t('gif.pause') })
+    .or(page.getByRole('button', { name: t('gif.play') }))
+    .locator('img')
+    .nth(frameCount - 1)
+    .waitFor({ state: 'attached' });
 
 export const scenarios: Scenario[] = [
-  { name: 'gif-maker', path: GIF_PATH, strips: 1, prepare: waitForPreview },
+  {
+    name: 'gif-maker',
+    path: GIF_PATH,
+    strips: 1,
+    prepare: ({ page }) => waitForFrames(page, 4),
+  },
   {
     name: 'gif-nine-cuts-with-filter',
     path: GIF_PATH,
     strips: [{ layoutId: 'grid9', filterId: 'softFocus' }],
-    prepare: ({ page }) =>
-      page
-        .getByRole('button', { name: /the preview$/ })
-        .locator('img')
-        .nth(8)
-        .waitFor({ state: 'attached' }),
+    prepare: ({ page }) => waitForFrames(page, 9),
   },
   {
     name: 'gif-encoding',
     path: GIF_PATH,
     strips: 1,
     prepare: async ({ page, app }) => {
-      await waitForPreview({ page, app });
+      await waitForFrames(page, 4);
       await app.addFault({
         operation: 'read',
         effect: 'stall',

@@ -141,7 +141,7 @@ describe('GifScreen', () => {
   it('explains that a one-cut strip cannot be a GIF', async () => {
     await openGifMaker({ layoutId: 'polaroid' });
 
-    expect(screen.getByText('A GIF needs two or more cuts')).toBeOnTheScreen();
+    expect(screen.getByText('A GIF needs more cuts')).toBeOnTheScreen();
   });
 
   it('leads from an unknown id to the Library', async () => {

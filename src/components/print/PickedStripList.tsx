@@ -73,7 +73,7 @@ export const PickedStripList = ({
       <PressableScale
         aria-label={t('print.chooseStrips')}
         onPress={onChooseStrips}
-        className="ml-0.5 h-[68px] w-14 items-center justify-center rounded-xl border border-dashed border-subtle"
+        className="ml-1.5 h-[68px] w-14 items-center justify-center rounded-xl border border-dashed border-subtle"
       >
         <Icon name="plus" />
       </PressableScale>

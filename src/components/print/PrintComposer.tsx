@@ -59,6 +59,7 @@ export const PrintComposer = ({ job, onChooseStrips }: Props): ReactElement => {
               getOptionLabel={String}
               value={tileCount}
               onChange={job.setTileCount}
+              className="-ml-2"
             />
           </Row>
           <SwitchRow

@@ -1,14 +1,22 @@
 import { Mutex } from 'async-mutex';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type ListRenderItem, View } from 'react-native';
+import {
+  FlatList,
+  type ListRenderItem,
+  type ScrollViewProps,
+  View,
+} from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { clamp } from '@/helpers/clamp';
 import { useElementSize } from '@/hooks/useElementSize';
+import { SHEET_SIZE } from '@/models/printSheet';
 
 import { SheetPreview } from './SheetPreview';
+
+const SHEET_ASPECT_RATIO = SHEET_SIZE.width / SHEET_SIZE.height;
 
 /** The space around a sheet in its page, in points. */
 const PAGE_PADDING = { x: 16, y: 2 };
@@ -31,6 +39,7 @@ export const SheetPager = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<readonly string[]>>(null);
+  const contentWidthRef = useRef(0);
   const [pageSize, handleLayout] = useElementSize();
   const [renderMutex] = useState(() => new Mutex());
   const [storedIndex, setSheetIndex] = useState(0);
@@ -41,6 +50,24 @@ export const SheetPager = ({
   const showSheet = (index: number): void => {
     setSheetIndex(index);
     listRef.current?.scrollToIndex({ index, animated: false });
+  };
+
+  // A rotation resizes the pages, which leaves the scroll offset on another sheet.
+  const isResized = (contentWidth: number): boolean =>
+    Math.abs(contentWidth - contentWidthRef.current) > 1;
+
+  const handleContentSizeChange = (contentWidth: number): void => {
+    if (!isResized(contentWidth)) return;
+    contentWidthRef.current = contentWidth;
+    showSheet(sheetIndex);
+  };
+
+  const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
+    const { contentOffset, contentSize } = nativeEvent;
+    if (isResized(contentSize.width)) return;
+    setSheetIndex(
+      Math.round((contentOffset.x / contentSize.width) * sheets.length),
+    );
   };
 
   const renderPage: ListRenderItem<readonly string[]> = ({ item, index }) =>
@@ -65,12 +92,15 @@ export const SheetPager = ({
     );
 
   return (
-    <View className="flex-1 pb-1">
-      <View className="flex-1" onLayout={handleLayout}>
+    <View className="flex-1 justify-center pb-1">
+      <View
+        className="flex-1"
+        // Keeps the text close under the sheet on a tall screen.
+        style={pageSize && { maxHeight: pageSize.width / SHEET_ASPECT_RATIO }}
+        onLayout={handleLayout}
+      >
         {pageSize && (
           <FlatList
-            // A new width or page count invalidates the scroll offset.
-            key={`${pageSize.width}:${sheets.length}`}
             ref={listRef}
             horizontal
             pagingEnabled
@@ -84,14 +114,10 @@ export const SheetPager = ({
               length: pageSize.width,
               offset: index * pageSize.width,
             })}
-            initialScrollIndex={sheetIndex}
             initialNumToRender={1}
             windowSize={MOUNTED_PAGE_COUNT}
-            onScroll={({ nativeEvent }) =>
-              setSheetIndex(
-                Math.round(nativeEvent.contentOffset.x / pageSize.width),
-              )
-            }
+            onContentSizeChange={handleContentSizeChange}
+            onScroll={handleScroll}
             className="absolute inset-0"
           />
         )}
