@@ -1,5 +1,5 @@
 /** `dispose` is optional because the native `ParagraphBuilder` and `MaskFilter` lack it, despite their types. */
-export interface Resource {
+interface Resource {
   dispose?: () => void;
 }
 

@@ -5,8 +5,8 @@ import type { Frame } from './frame';
 
 extend([a11yPlugin]);
 
-export const DARK_INK = '#1A1A1A';
-export const LIGHT_INK = '#FFFFFF';
+const DARK_INK = '#1A1A1A';
+const LIGHT_INK = '#FFFFFF';
 
 /** Interpolates in sRGB, as Skia's gradient does. */
 const interpolateColors = (

@@ -51,10 +51,35 @@ export const computeStripGeometry = (design: Design): StripGeometry => {
   };
 };
 
+const isLandscape = ({ width, height }: Size): boolean => width > height;
+
+/** The horizontal padding also leaves room for the swashes of the script font. */
+const CAPTION_PADDING = { x: 20, y: 12 } as const;
+
+/**
+ * Returns the box that the caption and watermark can fill. It is centred between the photos and the
+ * strip's edge, unless perforations line that edge.
+ */
+export const computeCaptionTextRect = (
+  design: Design,
+  geometry: StripGeometry,
+): Rect | null => {
+  const { captionRect, margin } = geometry;
+  if (!captionRect) return null;
+  const isEdgePerforated =
+    resolveFrame(design).style === 'sprocket' && isLandscape(geometry);
+  const direction = design.caption.position === 'top' ? -1 : 1;
+  const offsetY = isEdgePerforated ? 0 : (direction * margin) / 2;
+  return {
+    x: captionRect.x + CAPTION_PADDING.x,
+    y: captionRect.y + CAPTION_PADDING.y + offsetY,
+    width: captionRect.width - 2 * CAPTION_PADDING.x,
+    height: captionRect.height - 2 * CAPTION_PADDING.y,
+  };
+};
+
 /** `length` and `pitch` run along the strip's long edge. */
 const PERFORATION = { breadth: 28, length: 38, pitch: 72 } as const;
-
-export const isLandscape = ({ width, height }: Size): boolean => width > height;
 
 const transposeRect = ({ x, y, width, height }: Rect): Rect => ({
   x: y,

@@ -7,13 +7,13 @@ import Yomogi from '@expo-google-fonts/yomogi/400Regular/Yomogi_400Regular.ttf';
 import { Skia, type SkTypefaceFontProvider } from '@shopify/react-native-skia';
 import { Mutex } from 'async-mutex';
 
+import { runWithDisposal } from '@/helpers/disposal';
 import { i18n } from '@/i18n/i18n';
 import { type Caption, getCaptionText } from '@/models/caption';
 import { detectCjkLanguages } from '@/models/cjkLanguage';
 import type { Services } from '@/services/services';
 
 import { createSkiaData } from './createSkiaData';
-import { runWithDisposal } from '@/helpers/disposal';
 
 /** Asset modules by family name, in order of preference. */
 type FontModules = Record<string, number>;

@@ -2,6 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Size } from '@/helpers/rect';
 import type { CellSource } from '@/models/cellSource';
+import type { FileService } from '@/services/file.service';
 import type { Services } from '@/services/services';
 
 import { loadCellImage } from './loadCellImage';
@@ -17,9 +18,13 @@ interface CellImageReference {
   dispose: () => void;
 }
 
-const entries = new Map<string, CacheEntry>();
+// A path identifies a file only within one file service.
+const entriesByFileService = new WeakMap<
+  FileService,
+  Map<string, CacheEntry>
+>();
 
-export const getCellImageKey = (
+const getCellImageKey = (
   { path, crop }: CellSource,
   { width, height }: Size,
 ): string =>
@@ -34,6 +39,10 @@ export const acquireCellImage = async (
   source: CellSource,
   size: Size,
 ): Promise<CellImageReference> => {
+  const entries =
+    entriesByFileService.get(services.files) ?? new Map<string, CacheEntry>();
+  entriesByFileService.set(services.files, entries);
+
   const key = getCellImageKey(source, size);
   const entry = entries.get(key) ?? {
     imagePromise: loadCellImage(services, source, size).catch(

@@ -5,6 +5,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import type { Track } from '@/helpers/disposal';
+
 import type { FilterRecipe, Rgb } from './filterRecipes';
 
 /** Red weighs more than in Rec. 709, which keeps dark skin from turning muddy in greyscale. */

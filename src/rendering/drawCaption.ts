@@ -5,15 +5,19 @@ import {
   type SkParagraph,
 } from '@shopify/react-native-skia';
 
+import { runWithDisposal, type Track } from '@/helpers/disposal';
 import type { Rect } from '@/helpers/rect';
 import { getCaptionText } from '@/models/caption';
 import type { Design } from '@/models/design';
 import { resolveFrame } from '@/models/frame';
 import { chooseInkColor } from '@/models/inkColor';
-import { isLandscape, type StripGeometry } from '@/models/stripGeometry';
+import { LAYOUTS } from '@/models/layout';
+import {
+  computeCaptionTextRect,
+  type StripGeometry,
+} from '@/models/stripGeometry';
 
 import { type CaptionFonts, WATERMARK_FAMILY } from './captionFonts';
-import { runWithDisposal, type Track } from '@/helpers/disposal';
 import { fitParagraph } from './fitParagraph';
 
 /** A brand mark, the same in every language. */
@@ -31,8 +35,7 @@ const CAPTION_STYLES = {
 const WATERMARK_FONT_SIZE = 0.13;
 const WATERMARK_LETTER_SPACING = 0.012;
 
-/** Pixels at 1×. The horizontal padding also leaves room for the swashes of the script font. */
-const PADDING = { x: 20, y: 12 };
+/** Pixels at 1×. */
 const WATERMARK_GAP = 6;
 
 interface CaptionOptions {
@@ -41,36 +44,24 @@ interface CaptionOptions {
   fonts: CaptionFonts;
 }
 
-/** Text looks centred between the photos and the strip's edge, unless perforations line that edge. */
-const computeCenterY = (
-  { design, geometry }: CaptionOptions,
-  captionRect: Rect,
-): number => {
-  const centerY = captionRect.y + captionRect.height / 2;
-  if (resolveFrame(design).style === 'sprocket' && isLandscape(geometry)) {
-    return centerY;
-  }
-  const direction = design.caption.position === 'top' ? -1 : 1;
-  return centerY + (direction * geometry.margin) / 2;
-};
-
 const createParagraphs = (
   track: Track,
   { design, fonts }: CaptionOptions,
-  { width, height }: Rect,
+  textRect: Rect,
   inkColor: string,
 ): SkParagraph[] => {
   const { provider } = fonts;
+  const { captionHeight } = LAYOUTS[design.layoutId];
   const color = Skia.Color(inkColor);
-  const box = { width: width - 2 * PADDING.x, height: height - 2 * PADDING.y };
+  const box = { width: textRect.width, height: textRect.height };
   const paragraphs: SkParagraph[] = [];
 
   if (design.watermark) {
     const style = {
       color,
       fontFamilies: [WATERMARK_FAMILY],
-      fontSize: height * WATERMARK_FONT_SIZE,
-      letterSpacing: height * WATERMARK_LETTER_SPACING,
+      fontSize: captionHeight * WATERMARK_FONT_SIZE,
+      letterSpacing: captionHeight * WATERMARK_LETTER_SPACING,
     };
     const text = WATERMARK_TEXT;
     const watermark = fitParagraph(track, { text, style, provider, box });
@@ -84,7 +75,7 @@ const createParagraphs = (
     const style = {
       color,
       fontFamilies: fonts.families,
-      fontSize: height * size,
+      fontSize: captionHeight * size,
       fontStyle: { weight },
       locale: fonts.locale,
     };
@@ -97,15 +88,15 @@ const createParagraphs = (
 export const drawCaption = (canvas: SkCanvas, options: CaptionOptions): void =>
   runWithDisposal((track) => {
     const { design, geometry } = options;
-    const { captionRect } = geometry;
-    if (!captionRect) return;
+    const textRect = computeCaptionTextRect(design, geometry);
+    if (!textRect) return;
 
-    const centerY = computeCenterY(options, captionRect);
+    const centerY = textRect.y + textRect.height / 2;
     const inkColor = chooseInkColor(
       resolveFrame(design),
       centerY / geometry.height,
     );
-    const paragraphs = createParagraphs(track, options, captionRect, inkColor);
+    const paragraphs = createParagraphs(track, options, textRect, inkColor);
     const totalHeight = paragraphs.reduce(
       (sum, paragraph) => sum + paragraph.getHeight() + WATERMARK_GAP,
       -WATERMARK_GAP,

@@ -1,5 +1,6 @@
 import { type SkCanvas, Skia, TileMode } from '@shopify/react-native-skia';
 
+import { runWithDisposal } from '@/helpers/disposal';
 import type { Rect } from '@/helpers/rect';
 import type { Frame } from '@/models/frame';
 import {
@@ -8,7 +9,6 @@ import {
 } from '@/models/stripGeometry';
 
 import { createColorPaint, createShaderPaint } from './createPaint';
-import { runWithDisposal } from '@/helpers/disposal';
 
 /** The duotone split crosses the strip's centre and rises to the right by this slope. */
 const DUOTONE_SLOPE = 0.24;

@@ -9,13 +9,13 @@ import {
   TileMode,
 } from '@shopify/react-native-skia';
 
+import { runWithDisposal, type Track } from '@/helpers/disposal';
 import type { Rect, Size } from '@/helpers/rect';
 import { computeCropRect, DEFAULT_CROP } from '@/models/crop';
 import type { FilterId } from '@/models/filter';
 
 import { createShaderPaint } from './createPaint';
 import { createToneFilter } from './createToneFilter';
-import { runWithDisposal, type Track } from '@/helpers/disposal';
 import { FILTER_RECIPES } from './filterRecipes';
 import { getImageRect } from './readPixels';
 import { renderImage } from './renderImage';

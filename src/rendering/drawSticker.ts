@@ -6,13 +6,13 @@ import {
   StrokeJoin,
 } from '@shopify/react-native-skia';
 
+import { runWithDisposal } from '@/helpers/disposal';
 import type { Size } from '@/helpers/rect';
 import { type Sticker, STICKER_SIZE_PX } from '@/models/sticker';
 import { getGlyph } from '@/models/stickers/catalog';
 import { GLYPH_VIEWBOX_SIZE, type GlyphLayer } from '@/models/stickers/glyph';
 
 import { createColorPaint } from './createPaint';
-import { runWithDisposal } from '@/helpers/disposal';
 
 const drawLayer = (
   canvas: SkCanvas,

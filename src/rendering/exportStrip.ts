@@ -1,5 +1,6 @@
 import { type SkImage } from '@shopify/react-native-skia';
 
+import { runWithDisposal, runWithDisposalAsync } from '@/helpers/disposal';
 import { limitLongestEdge } from '@/helpers/rect';
 import { scaleSize } from '@/helpers/scaleSize';
 import { waitForNextFrame } from '@/helpers/waitForNextFrame';
@@ -8,7 +9,6 @@ import type { Design, ExportOptions } from '@/models/design';
 import { resolveFrame } from '@/models/frame';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
-import { runWithDisposal, runWithDisposalAsync } from '@/helpers/disposal';
 import { drawFrame } from './drawFrame';
 import { drawStrip } from './drawStrip';
 import { BASE_DPI, type EncodedImage, encodeImage } from './encodeImage';

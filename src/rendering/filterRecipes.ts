@@ -40,7 +40,7 @@ export const FILTER_RECIPES: Record<Exclude<FilterId, 'none'>, FilterRecipe> = {
     darken: [0.48, 0.48, 0.48],
     blackPoint: [0.04, 0.1, 0.11],
     whitePoint: [0.99, 0.97, 0.93],
-    grain: 0.3,
+    grain: 0.25,
   },
   vintage: {
     saturation: 0.78,
@@ -52,9 +52,9 @@ export const FILTER_RECIPES: Record<Exclude<FilterId, 'none'>, FilterRecipe> = {
   },
   cool: {
     saturation: 1.1,
-    lighten: [0.02, 0.1, 0.32],
-    blackPoint: [0, 0.02, 0.07],
-    whitePoint: [0.97, 0.99, 1],
+    lighten: [0.04, 0.1, 0.32],
+    blackPoint: [0, 0.01, 0.035],
+    whitePoint: [0.96, 0.99, 1],
   },
   warm: {
     lighten: [0.32, 0.12, 0],
@@ -66,10 +66,10 @@ export const FILTER_RECIPES: Record<Exclude<FilterId, 'none'>, FilterRecipe> = {
   softFocus: {
     lighten: [0.2, 0.1, 0.14],
     blackPoint: [0.04, 0.03, 0.04],
-    glow: 0.62,
+    glow: 0.48,
   },
   vivid: {
-    saturation: 1.28,
+    saturation: 1.22,
     lighten: [0.46, 0.54, 0.56],
     darken: [0.44, 0.42, 0.42],
   },

@@ -6,9 +6,8 @@ import {
   TextAlign,
 } from '@shopify/react-native-skia';
 
-import type { Size } from '@/helpers/rect';
-
 import type { Track } from '@/helpers/disposal';
+import type { Size } from '@/helpers/rect';
 
 const LINE_HEIGHT = 1.2;
 const MAX_LINE_COUNT = 2;

@@ -1,5 +1,6 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 
+import { runWithDisposal } from '@/helpers/disposal';
 import type { Size } from '@/helpers/rect';
 import { waitForNextFrame } from '@/helpers/waitForNextFrame';
 import type { CellSource } from '@/models/cellSource';
@@ -7,7 +8,6 @@ import { computeCropRect } from '@/models/crop';
 import type { Services } from '@/services/services';
 
 import { createSkiaData } from './createSkiaData';
-import { runWithDisposal } from '@/helpers/disposal';
 import { getImageRect, readPixels } from './readPixels';
 import { resizeImage } from './resizeImage';
 
@@ -72,11 +72,9 @@ export const loadCellImage = async (
   source: CellSource,
   size: Size,
 ): Promise<SkImage> => {
-  const [bytes] = await Promise.all([
-    files.readBytes(source.path).catch((error: unknown) => {
-      throw new UnreadableCutError(source.path, error);
-    }),
-    waitForNextFrame(),
-  ]);
+  await waitForNextFrame();
+  const bytes = await files.readBytes(source.path).catch((error: unknown) => {
+    throw new UnreadableCutError(source.path, error);
+  });
   return decodeCell(bytes, source, size);
 };

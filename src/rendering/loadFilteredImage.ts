@@ -1,11 +1,11 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { runWithDisposalAsync } from '@/helpers/disposal';
 import type { Size } from '@/helpers/rect';
 import type { CellSource } from '@/models/cellSource';
 import type { FilterId } from '@/models/filter';
 import type { Services } from '@/services/services';
 
-import { runWithDisposalAsync } from '@/helpers/disposal';
 import { renderFilteredImage } from './drawPhoto';
 import { loadCellImage } from './loadCellImage';
 

@@ -1,5 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { createDisposalScope } from '@/helpers/disposal';
 import { scaleSize } from '@/helpers/scaleSize';
 import type { CellSource } from '@/models/cellSource';
 import type { Design } from '@/models/design';
@@ -8,7 +9,6 @@ import type { Services } from '@/services/services';
 
 import { type CaptionFonts, loadCaptionFonts } from './captionFonts';
 import { acquireCellImage } from './cellImageCache';
-import { createDisposalScope } from '@/helpers/disposal';
 
 export type RenderingServices = Pick<Services, 'files' | 'fonts'>;
 

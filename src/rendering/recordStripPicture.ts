@@ -1,9 +1,9 @@
 import { Skia, type SkPicture } from '@shopify/react-native-skia';
 
+import { runWithDisposal } from '@/helpers/disposal';
 import type { Size } from '@/helpers/rect';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
-import { runWithDisposal } from '@/helpers/disposal';
 import { drawStrip, type StripScene } from './drawStrip';
 
 /**

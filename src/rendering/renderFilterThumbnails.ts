@@ -1,13 +1,13 @@
-import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
+import { runWithDisposal, runWithDisposalAsync } from '@/helpers/disposal';
 import { waitForNextFrame } from '@/helpers/waitForNextFrame';
 import type { CellSource } from '@/models/cellSource';
 import { FILTER_IDS, type FilterId } from '@/models/filter';
 import type { Services } from '@/services/services';
 
-import { runWithDisposal, runWithDisposalAsync } from '@/helpers/disposal';
 import { renderFilteredImage } from './drawPhoto';
-import { JPEG_QUALITY } from './encodeImage';
+import { encodeDataUri } from './encodeDataUri';
 import { loadCellImage } from './loadCellImage';
 
 /** A 64-point swatch at 3 pixels a point. */
@@ -16,11 +16,9 @@ const THUMBNAIL_SIZE = { width: 192, height: 192 };
 export type FilterThumbnailUris = Record<FilterId, string>;
 
 const renderDataUri = (image: SkImage, filterId: FilterId): string =>
-  runWithDisposal((track) => {
-    const thumbnail = track(renderFilteredImage(image, filterId));
-    const base64 = thumbnail.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
-    return `data:image/jpeg;base64,${base64}`;
-  });
+  runWithDisposal((track) =>
+    encodeDataUri(track(renderFilteredImage(image, filterId))),
+  );
 
 /** Decodes `source` once, and returns a square data URI of it through each filter. */
 export const renderFilterThumbnails = (

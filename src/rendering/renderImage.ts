@@ -1,8 +1,7 @@
 import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
 
-import type { Size } from '@/helpers/rect';
-
 import { runWithDisposal } from '@/helpers/disposal';
+import type { Size } from '@/helpers/rect';
 
 /**
  * Draws on a transparent surface of `size`, in whole pixels, and returns an image that the caller

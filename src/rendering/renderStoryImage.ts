@@ -1,5 +1,6 @@
 import { BlurStyle, type SkCanvas, Skia } from '@shopify/react-native-skia';
 
+import { runWithDisposal, runWithDisposalAsync } from '@/helpers/disposal';
 import { computeContainedRect, type Rect } from '@/helpers/rect';
 import { waitForNextFrame } from '@/helpers/waitForNextFrame';
 import type { CellSource } from '@/models/cellSource';
@@ -9,7 +10,6 @@ import { getStoryColors } from '@/models/storyColors';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
 import { createColorPaint } from './createPaint';
-import { runWithDisposal, runWithDisposalAsync } from '@/helpers/disposal';
 import { drawGradient, drawSlantedHalf } from './drawFrame';
 import { drawStrip } from './drawStrip';
 import { type EncodedImage, encodeImage } from './encodeImage';
