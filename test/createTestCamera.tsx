@@ -73,11 +73,15 @@ export const createTestCamera = (files) => {
     },
   });
 
+  const onPreviewMount = jest.fn();
   const CameraPreview = (props) => {
     const { isActive, facing, onStatusChange } = props;
     const { statusType } = useCameraState();
     const type = isActive ? statusType : 'starting';
 
+    useEffect(() => {
+      onPreviewMount();
+    }, []);
     useEffect(() => {
       previewProps = props;
     });
@@ -101,6 +105,7 @@ export const createTestCamera = (files) => {
     CameraPreview,
     usePermission,
     controller,
+    onPreviewMount,
     requestTimesMs,
     setState,
     createRunningStatus,

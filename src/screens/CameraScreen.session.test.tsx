@@ -180,6 +180,31 @@ test('the countdown is announced to screen readers', async () => {
   expect(announce.mock.calls.flat()).toEqual(['3', '2', '1']);
 });
 
+test('manual mode announces the next cut to screen readers', async () => {
+  await openCamera({ settings: { captureMode: 'manual' } });
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+  await pressButton('Shutter');
+
+  expect(announce).toHaveBeenLastCalledWith('Cut 2 of 4');
+});
+
+test('a countdown tick renders neither the viewfinder nor the controls again', async () => {
+  const services = await openCamera();
+  await pressButton('Shutter');
+  const getRenderedProps = () => [
+    services.camera.getPreviewProps(),
+    screen.getByRole('button', { name: 'Cancel' }).props,
+  ];
+  const [previewProps, cancelProps] = getRenderedProps();
+
+  await advanceTime(1000);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('2');
+  expect(getRenderedProps()[0]).toBe(previewProps);
+  expect(getRenderedProps()[1]).toBe(cancelProps);
+});
+
 test('pose ideas show a new prompt for each cut', async () => {
   await openCamera({ settings: { poseIdeas: true } });
   const getPose = () =>

@@ -7,6 +7,7 @@ import type { ButtonProps } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { useIsSideways } from '@/hooks/useIsSideways';
 import { useServices } from '@/hooks/useServices';
 import { useSessionStore } from '@/stores/session.store';
 
@@ -37,6 +38,7 @@ export const CameraBlockedState = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { system } = useServices();
+  const isSideways = useIsSideways();
   const hasSession = useSessionStore(({ session }) => session !== null);
 
   const remedies: Record<BlockedReason, ButtonProps[]> = {
@@ -64,7 +66,10 @@ export const CameraBlockedState = ({
 
   return (
     <Screen>
-      <View className="h-14 flex-row items-center justify-end px-4">
+      {/* Sideways it overlaps the explanation's margin, which leaves the buttons their height. */}
+      <View
+        className={`z-10 h-14 justify-center self-end px-4 ${isSideways ? '-mb-14' : 'mb-0'}`}
+      >
         {!hasSession && (
           <IconButton
             icon="cog-outline"

@@ -52,7 +52,7 @@ export const LayoutPicker = (): ReactElement => {
             onPress={() =>
               void updateSettings(services, { lastLayoutId: layoutId })
             }
-            className={`min-w-16 items-center justify-end gap-1 ${isSideways ? 'px-0' : 'px-2'}`}
+            className={`min-w-16 items-center justify-end gap-1 ${isSideways ? 'px-0' : 'px-2.5'}`}
           >
             <LayoutDiagram
               layoutId={layoutId}

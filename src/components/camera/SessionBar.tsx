@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
@@ -35,9 +35,18 @@ export const SessionBar = ({ isAdjustable, onCancel }: Props): ReactElement => {
   const nextIndex = useSessionStore(
     ({ session }) => session?.pendingShotIndexes[0],
   );
+  const isManual = useSessionStore(
+    ({ session }) => session?.captureMode === 'manual',
+  );
   const number = (retakeIndex ?? nextIndex ?? total - 1) + 1;
 
+  const counterLabel = t('session.counterLabel', { number, total });
   const counterText = isSideways ? RAIL_COUNTER_TEXT : BAR_COUNTER_TEXT;
+
+  // In auto mode this would interrupt the spoken countdown.
+  useEffect(() => {
+    if (isManual) AccessibilityInfo.announceForAccessibility(counterLabel);
+  }, [isManual, counterLabel]);
 
   return (
     <View
@@ -57,7 +66,7 @@ export const SessionBar = ({ isAdjustable, onCancel }: Props): ReactElement => {
       ) : (
         <AppText
           role="heading"
-          aria-label={t('session.counterLabel', { number, total })}
+          aria-label={counterLabel}
           color="muted"
           {...counterText}
         >

@@ -49,7 +49,10 @@ export const ShutterBar = ({
       <ShutterButton onStop={onStop} />
       <View className={groupClass}>
         {!hasSession && <CaptureModeButton />}
-        {isAdjustable && <SwitchCameraButton />}
+        {/* The space is reserved, so that nothing moves when the camera reports that it can switch. */}
+        <View className="size-11">
+          {isAdjustable && <SwitchCameraButton />}
+        </View>
       </View>
     </View>
   );

@@ -60,11 +60,11 @@ export const Viewfinder = ({ cropRef, isAdjustable }: Props): ReactElement => {
     >
       <View onLayout={handleLayout} className="flex-1 justify-center">
         <View
-          className="flex-1 overflow-hidden rounded-lg bg-black"
+          className={`flex-1 overflow-hidden ${usesScreenTorch ? 'rounded-none bg-white' : 'rounded-lg bg-black'}`}
           style={{ maxHeight: geometry?.height }}
         >
           <CameraFeed previewRect={geometry?.previewRect ?? null} />
-          <CameraStatusOverlay />
+
           {geometry && (
             <CropMask
               cropRect={geometry.cropRect}
@@ -72,6 +72,7 @@ export const Viewfinder = ({ cropRef, isAdjustable }: Props): ReactElement => {
               isLit={usesScreenTorch}
             />
           )}
+          <CameraStatusOverlay />
           {!hasSession && (
             <LayoutOverlay layoutId={layoutId} isCompact={isCompact} />
           )}

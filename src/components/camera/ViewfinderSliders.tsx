@@ -29,7 +29,7 @@ const OverlaySlider = ({
   >
     <Icon name={icon} size={18} color="white" />
     <View className="flex-1">
-      <Slider step={STEP} {...sliderProps} />
+      <Slider step={STEP} trackColor="muted" {...sliderProps} />
     </View>
     <AppText
       aria-hidden
