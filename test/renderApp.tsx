@@ -14,6 +14,8 @@ export const renderApp = async (services, initialUrl = '/') => {
   );
   const view = renderRouter('./app', { initialUrl, wrapper });
   await advanceTime(100);
+  // The library starts to load only after the first screen has rendered.
+  await advanceTime(100);
   return view;
 };
 

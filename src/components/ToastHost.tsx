@@ -15,7 +15,7 @@ const TONES = {
 } as const;
 
 /** Clears the toolbars and the shutter. */
-const BOTTOM_OFFSET = 104;
+const BOTTOM_OFFSET = 132;
 
 /** Shows the current toast as a pill. Touches pass through it. */
 export const ToastHost = (): ReactElement | null => {
