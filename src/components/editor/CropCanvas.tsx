@@ -112,7 +112,11 @@ export const CropCanvas = ({
           />
         </Animated.View>
         <CropMask size={size} cellRect={{ x, y, width, height }} />
-        <AppText size="xs" className="absolute inset-x-2 bottom-2 text-center">
+        <AppText
+          size="xs"
+          className="absolute inset-x-2 text-center"
+          style={{ top: y + height + 8 }}
+        >
           {t('editor.cut.hint')}
         </AppText>
       </View>

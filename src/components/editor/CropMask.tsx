@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect as SvgRect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import type { Rect, Size } from '@/helpers/rect';
 import { colors } from '@/theme/tokens';
@@ -36,13 +36,12 @@ export const CropMask = ({ size, cellRect }: Props): ReactElement => {
           stroke={colors.white}
           strokeOpacity={0.35}
         />
-        <SvgRect
-          {...cellRect}
-          fill="none"
-          stroke={colors.white}
-          strokeWidth={2}
-        />
       </Svg>
+      <View
+        testID="crop-cell"
+        className="absolute border-2 border-white"
+        style={{ left: x, top: y, width, height }}
+      />
     </View>
   );
 };

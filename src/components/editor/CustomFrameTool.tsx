@@ -33,7 +33,7 @@ export const CustomFrameTool = ({
 
   return (
     <ToolFrame title={t('editor.customFrame.title')}>
-      <OptionList label={t('editor.customFrame.style')}>
+      <OptionList isSingleRow label={t('editor.customFrame.style')}>
         {FRAME_STYLES.map((style) => (
           <Chip
             key={style}

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useElementSize } from '@/hooks/useElementSize';
+import { useIsSideways } from '@/hooks/useIsSideways';
 import { type Draft, getDraftCellSources } from '@/models/draft';
 import { useEditorStore } from '@/stores/editor.store';
 
@@ -28,7 +28,7 @@ export const EditorCanvas = ({
   const tool = useEditorStore((state) => state.tool);
   const [size, handleLayout] = useElementSize();
   const [hasFailed, setHasFailed] = useState(false);
-  const frame = useSafeAreaFrame();
+  const isSideways = useIsSideways();
   const cutSource =
     tool?.name === 'cut' && getDraftCellSources(draft)[tool.cellIndex];
 
@@ -36,7 +36,7 @@ export const EditorCanvas = ({
     <View
       onLayout={handleLayout}
       // Sideways, the strip also takes the empty middle of the header.
-      className={`flex-1 overflow-hidden ${frame.width > frame.height ? '-mt-[60px] ml-16 mr-2' : 'm-0'}`}
+      className={`flex-1 overflow-hidden ${isSideways ? '-mt-[60px] ml-16 mr-2' : 'm-0'}`}
     >
       {hasFailed && (
         <View className="flex-1 items-center justify-center gap-2 px-6">

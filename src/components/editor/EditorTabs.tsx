@@ -23,7 +23,7 @@ const TABS = [
 ] as const;
 
 /** In points. Tabs share a height, so that the tab bar and the strip do not move between them. */
-const CONTENT_HEIGHTS = { belowStrip: 108, besideStrip: 284 };
+const CONTENT_HEIGHTS = { belowStrip: 112, besideStrip: 284 };
 
 interface Props {
   draft: Draft;
@@ -45,7 +45,7 @@ export const EditorTabs = ({ draft }: Props): ReactElement => {
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={isKeyboardVisible ? undefined : size}
-        contentContainerClassName={`grow pt-2 ${isWide ? 'justify-start' : 'justify-center'}`}
+        contentContainerClassName={`grow pb-1.5 pt-2 ${isWide ? 'justify-start' : 'justify-center'}`}
       >
         {tab === 'frame' && <FrameTab design={design} />}
         {tab === 'filter' && (
@@ -66,7 +66,10 @@ export const EditorTabs = ({ draft }: Props): ReactElement => {
         {tab === 'layout' && <LayoutTab edit={draft} />}
       </ScrollView>
       {!isKeyboardVisible && (
-        <View role="tablist" className="flex-row px-2">
+        <View
+          role="tablist"
+          className="flex-row border-t border-control px-2 pt-0.5"
+        >
           {TABS.map(({ name, icon }) => (
             <ToolbarButton
               key={name}

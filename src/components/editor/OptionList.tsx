@@ -8,6 +8,8 @@ interface Props {
   label?: string;
   /** Where the row starts, from 0 to 1, so that the selected option is in view. */
   initialScrollFraction?: number;
+  /** Keeps the one scrolling row beside the strip too. */
+  isSingleRow?: boolean;
   children: ReactNode;
 }
 
@@ -18,21 +20,22 @@ const LEADING_OFFSET = 180;
 export const OptionList = ({
   label,
   initialScrollFraction = 0,
+  isSingleRow = false,
   children,
 }: Props): ReactElement => {
-  const isWide = useIsWide();
+  const isWrapping = useIsWide() && !isSingleRow;
   const scrollViewRef = useRef<ScrollView>(null);
 
   const options = (
     <View
       role={label === undefined ? undefined : 'radiogroup'}
       aria-label={label}
-      className={`flex-row items-center gap-x-1.5 px-3 ${isWide ? 'flex-wrap' : 'flex-nowrap'}`}
+      className={`flex-row items-center gap-x-1.5 px-3 ${isWrapping ? 'flex-wrap' : 'flex-nowrap'}`}
     >
       {children}
     </View>
   );
-  if (isWide) return options;
+  if (isWrapping) return options;
 
   return (
     <ScrollView

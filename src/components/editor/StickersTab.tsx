@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { addSticker } from '@/actions/editor/changeStickers';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useServices } from '@/hooks/useServices';
 import { STICKER_SET_IDS, type StickerSetId } from '@/models/sticker';
 import { getGlyphIds } from '@/models/stickers/catalog';
@@ -21,6 +22,7 @@ interface Props {
 export const StickersTab = ({ stickerCount }: Props): ReactElement => {
   const { t } = useTranslation();
   const services = useServices();
+  const glyphSize = useIsWide() ? 64 : 46;
   const selectedIndex = useEditorStore((state) => state.selectedStickerIndex);
   const [setId, selectSet] = useState<StickerSetId>('hearts');
 
@@ -64,7 +66,7 @@ export const StickersTab = ({ stickerCount }: Props): ReactElement => {
             onPress={() => void addSticker(services, { setId, glyphId })}
             className="p-0.5"
           >
-            <StickerGlyph setId={setId} glyphId={glyphId} size={46} />
+            <StickerGlyph setId={setId} glyphId={glyphId} size={glyphSize} />
           </PressableScale>
         ))}
       </OptionList>

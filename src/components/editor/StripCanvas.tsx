@@ -52,6 +52,11 @@ export const StripCanvas = ({
           hiddenStickerIndex={selectedIndex}
           onError={onError}
         />
+        {/* Shows where a dark frame ends on the dark screen. */}
+        <View
+          className="absolute -inset-px border border-white/20"
+          style={{ borderRadius: design.radius * viewport.pointsPerPixel + 1 }}
+        />
       </View>
       {isInteractive && (
         <GestureDetector gesture={canvasGesture}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 
 import type { Design } from '@/models/design';
 import {
@@ -17,6 +17,11 @@ import {
 
 import { getStickerLabel } from './getStickerLabel';
 
+const clearFocus = (): void => {
+  deselectSticker();
+  Keyboard.dismiss();
+};
+
 interface Props {
   design: Design;
   viewport: StripViewport;
@@ -32,10 +37,9 @@ export const StripTargets = ({
   const { t } = useTranslation();
   const { pointsPerPixel } = viewport;
 
-  // While a sticker is selected, a tap anywhere else only ends the selection.
   const handleCellPress = (cellIndex: number): void => {
-    if (selectedStickerIndex === null) openTool({ name: 'cut', cellIndex });
-    else deselectSticker();
+    if (selectedStickerIndex !== null || Keyboard.isVisible()) clearFocus();
+    else openTool({ name: 'cut', cellIndex });
   };
 
   return (
@@ -43,7 +47,7 @@ export const StripTargets = ({
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={deselectSticker}
+        onPress={clearFocus}
         style={StyleSheet.absoluteFill}
       />
       {computeStripGeometry(design).cellRects.map((rect, index) => (
