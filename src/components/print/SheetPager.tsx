@@ -105,6 +105,7 @@ export const SheetPager = ({
             horizontal
             pagingEnabled
             scrollEnabled={hasSeveralSheets}
+            tabIndex={hasSeveralSheets ? 0 : -1}
             showsHorizontalScrollIndicator={false}
             data={sheets}
             renderItem={renderPage}

@@ -82,6 +82,7 @@ export const SheetPreview = ({
         {tiles.map(({ strip, rect }, index) => (
           <View
             key={index}
+            aria-hidden
             className="absolute"
             style={getTileStyle(rect, scale)}
           >
