@@ -29,11 +29,13 @@ const loadStats = async (services: Services): Promise<void> => {
 /** Discards a draft whose save committed before the app was killed, so that it is not saved twice. */
 const resolvePendingSave = async (
   services: Services,
-  { stripId, filePath, isFirstSave }: NonNullable<DraftRecord['pendingSave']>,
+  { draft, pendingSave }: DraftRecord,
 ): Promise<void> => {
-  const strip = await findStrip(services, await openLibrary(services), stripId);
-  if (strip?.filePath === filePath)
-    await finishSave(services, strip, isFirstSave);
+  if (!pendingSave) return;
+  const libraryId = await openLibrary(services);
+  const strip = await findStrip(services, libraryId, pendingSave.stripId);
+  if (strip?.filePath === pendingSave.filePath)
+    await finishSave(services, strip, draft.id);
 };
 
 const loadDraft = async (services: Services): Promise<void> => {
@@ -45,8 +47,7 @@ const loadDraft = async (services: Services): Promise<void> => {
     return;
   }
   useDraftStore.setState({ draft: record.draft, isResumePending: true });
-  if (record.pendingSave)
-    await resolvePendingSave(services, record.pendingSave);
+  await resolvePendingSave(services, record);
   await deleteOtherDrafts(services, record.draft);
 };
 

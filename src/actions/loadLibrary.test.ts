@@ -1,3 +1,4 @@
+import { buildStrip } from '@test/buildStrip';
 import { createTestServices } from '@test/createTestServices';
 import { seedStrip, seedStrips } from '@test/seedStrips';
 import { injectFault } from '@test/storage/faults';
@@ -12,6 +13,7 @@ import {
 import { DEFAULT_CROP } from '@/models/crop';
 import { useLibraryStore } from '@/stores/library.store';
 
+import { addStrip } from './addStrip';
 import { loadLibrary } from './loadLibrary';
 import { readStrip } from './readStrip';
 import { getStripDirectory, getStripLocation } from './storage/locations';
@@ -39,6 +41,17 @@ describe('loadLibrary', () => {
     await restartApp(services);
 
     expect(getStripIds()).toEqual(['newest', 'middle', 'oldest']);
+  });
+
+  it('lists every strip of a library that takes several reads', async () => {
+    const services = createTestServices();
+    for (const strip of Array.from({ length: 250 }, () => buildStrip())) {
+      await addStrip(services, strip, async () => {});
+    }
+
+    await restartApp(services);
+
+    expect(new Set(getStripIds()).size).toBe(250);
   });
 
   it('opens every strip after the documents directory moves', async () => {

@@ -15,6 +15,7 @@ import { useDraftStore } from '@/stores/draft.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useStatsStore } from '@/stores/stats.store';
 
+import { discardDraft } from './draft';
 import { readStrip } from './readStrip';
 import { saveStrip } from './saveStrip';
 import { getStripCellSources } from './stripPaths';
@@ -144,6 +145,32 @@ describe('saveStrip', () => {
 
     expect(results[1]).toEqual(results[0]);
     expect(exportStrip).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not bring back a draft that was discarded while it rendered', async () => {
+    const services = createTestServices();
+    await seedDraft(services);
+
+    await Promise.allSettled([saveNewStrip(services), discardDraft(services)]);
+
+    await restartApp(services);
+    expect(useDraftStore.getState().draft).toBeNull();
+  });
+
+  it('keeps a draft that was started while it committed', async () => {
+    const services = createTestServices();
+    await seedDraft(services);
+    let nextDraft;
+    jest
+      .spyOn(services.keyValue, 'setItem')
+      .mockImplementationOnce(async () => {
+        nextDraft = await seedDraft(services);
+      });
+
+    await saveNewStrip(services);
+
+    await restartApp(services);
+    expect(useDraftStore.getState().draft).toEqual(nextDraft);
   });
 
   it('refuses a draft with an empty cell', async () => {

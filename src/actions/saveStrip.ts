@@ -47,6 +47,22 @@ const findOverwrittenStrip = async (
   return sourceStrip ?? findStrip(services, libraryId, draft.id);
 };
 
+/** Lets the next launch tell whether this save committed. Rejects when `draft` is no longer current. */
+const writePendingSave = (
+  services: Services,
+  { id: draftId }: Draft,
+  { id: stripId, filePath }: Strip,
+): Promise<void> =>
+  draftMutex.runExclusive(async () => {
+    const { draft } = useDraftStore.getState();
+    if (draft?.id !== draftId)
+      throw new Error(`Draft "${draftId}" was discarded during its save`);
+    await writeDraftRecord(services, {
+      draft,
+      pendingSave: { stripId, filePath },
+    });
+  });
+
 const saveDraft = async (
   services: Services,
   draft: Draft,
@@ -85,17 +101,9 @@ const saveDraft = async (
     }
   };
 
-  const isFirstSave = strip.id === draft.id;
-  const pendingSave = {
-    stripId: strip.id,
-    filePath: strip.filePath,
-    isFirstSave,
-  };
-  await draftMutex.runExclusive(() =>
-    writeDraftRecord(services, { draft, pendingSave }),
-  );
+  await writePendingSave(services, draft, strip);
   await (oldStrip ? overwriteStrip : addStrip)(services, strip, writeImages);
-  await finishSave(services, strip, isFirstSave);
+  await finishSave(services, strip, draft.id);
   return {
     stripId: strip.id,
     isScaleReduced: scale < draft.exportOptions.scale,

@@ -23,7 +23,6 @@ const draftRecordSchema = z.object({
     .object({
       stripId: idSchema,
       filePath: imageFileSchema.shape.filePath,
-      isFirstSave: z.boolean(),
     })
     .optional(),
 });

@@ -1,6 +1,7 @@
 import type { ZodType } from 'zod';
 
 import { runForEach } from '@/helpers/runForEach';
+import { splitIntoBatches } from '@/helpers/splitIntoBatches';
 import { idSchema, type Strip, stripSchema } from '@/models/strip';
 import type { Services } from '@/services/services';
 
@@ -12,6 +13,9 @@ import {
   getStripsDirectory,
 } from './locations';
 import { readRecord } from './records';
+
+/** AsyncStorage's `multiGet` is quadratic in its key count, and a batch is parsed without a pause. */
+const KEY_BATCH_SIZE = 100;
 
 /** Resolves with null when the strip's directory is absent or neither copy of its record is valid. */
 export const findStrip = async (
@@ -30,19 +34,19 @@ export const findStrip = async (
   );
 };
 
-export const writeStripKeys = async (
+export const writeStripKeys = (
   { keyValue }: Services,
   libraryId: number,
   strips: readonly Strip[],
-): Promise<void> => {
-  if (strips.length === 0) return;
-  await keyValue.multiSet(
-    strips.map((strip) => [
-      getStripKey(libraryId, strip.id),
-      JSON.stringify(strip),
-    ]),
+): Promise<void> =>
+  runForEach(splitIntoBatches(strips, KEY_BATCH_SIZE), (batch) =>
+    keyValue.multiSet(
+      batch.map((strip) => [
+        getStripKey(libraryId, strip.id),
+        JSON.stringify(strip),
+      ]),
+    ),
   );
-};
 
 export const removeKeys = async (
   { keyValue }: Services,
@@ -73,19 +77,22 @@ export const readLibraryContents = async <Value extends { id: string }>(
     getStripsDirectory(libraryId),
   );
   const directoryIds = names.filter((name) => !name.startsWith('.'));
-  const keys = directoryIds.map((id) => getStripKey(libraryId, id));
-  const textsByKey = new Map(
-    keys.length > 0 ? await services.keyValue.multiGet(keys) : [],
-  );
 
   const records: Value[] = [];
   const idsWithoutKey: string[] = [];
-  for (const id of directoryIds) {
-    const text = textsByKey.get(getStripKey(libraryId, id)) ?? null;
-    const record = parseRecord(text, schema);
-    if (record?.id === id) records.push(record);
-    else idsWithoutKey.push(id);
-  }
+  await runForEach(
+    splitIntoBatches(directoryIds, KEY_BATCH_SIZE),
+    async (ids) => {
+      const keys = ids.map((id) => getStripKey(libraryId, id));
+      const textsByKey = new Map(await services.keyValue.multiGet(keys));
+      for (const id of ids) {
+        const text = textsByKey.get(getStripKey(libraryId, id)) ?? null;
+        const record = parseRecord(text, schema);
+        if (record?.id === id) records.push(record);
+        else idsWithoutKey.push(id);
+      }
+    },
+  );
 
   const recoveredStrips: Strip[] = [];
   await runForEach(idsWithoutKey, async (id) => {

@@ -98,14 +98,19 @@ export const RestoreChoiceSheets = ({
         onClose={() => setIsConfirming(false)}
         title={t('backup.restore.confirmTitle', { count })}
         message={t('backup.restore.confirmMessage')}
+        // Cancel comes first, under the finger, so that a double tap on Replace cannot confirm it.
         actions={[
+          {
+            variant: 'secondary',
+            label: t('common.cancel'),
+            onPress: () => setIsConfirming(false),
+          },
           {
             variant: 'danger',
             icon: 'trash-can-outline',
             label: t('backup.restore.replace'),
             onPress: () => chooseMode('replace'),
           },
-          { label: t('common.cancel'), onPress: () => setIsConfirming(false) },
         ]}
       />
     </>

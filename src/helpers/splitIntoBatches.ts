@@ -1,0 +1,7 @@
+export const splitIntoBatches = <Item>(
+  items: readonly Item[],
+  batchSize: number,
+): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
