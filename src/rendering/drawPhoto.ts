@@ -1,6 +1,5 @@
 import {
   BlendMode,
-  FilterMode,
   MipmapMode,
   type SkCanvas,
   Skia,
@@ -14,7 +13,7 @@ import type { Rect, Size } from '@/helpers/rect';
 import { computeCropRect, DEFAULT_CROP } from '@/models/crop';
 import type { FilterId } from '@/models/filter';
 
-import { createShaderPaint } from './createPaint';
+import { createImagePaint, createShaderPaint } from './createPaint';
 import { createToneFilter } from './createToneFilter';
 import { FILTER_RECIPES } from './filterRecipes';
 import { getImageRect } from './readPixels';
@@ -28,13 +27,22 @@ const VIGNETTE_RADII = { inner: 0.22, outer: 0.54 };
 const getDiagonal = ({ width, height }: Size): number =>
   Math.hypot(width, height);
 
+const createPhotoPaint = (track: Track, image: SkImage, rect: Rect): SkPaint =>
+  createImagePaint(track, {
+    image,
+    sourceRect: computeCropRect(getImageRect(image), rect, DEFAULT_CROP),
+    targetRect: rect,
+    mipmapMode: MipmapMode.Linear,
+  });
+
 const createGlowPaint = (
   track: Track,
+  image: SkImage,
   rect: Rect,
   opacity: number,
 ): SkPaint => {
   const sigma = GLOW_SIGMA * getDiagonal(rect);
-  const paint = track(Skia.Paint());
+  const paint = createPhotoPaint(track, image, rect);
   paint.setImageFilter(
     track(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal)),
   );
@@ -94,29 +102,16 @@ export const drawPhoto = (
   filterId: FilterId,
 ): void =>
   runWithDisposal((track) => {
-    const sourceRect = computeCropRect(getImageRect(image), rect, DEFAULT_CROP);
-    const drawImage = (paint: SkPaint): void =>
-      canvas.drawImageRectOptions(
-        image,
-        sourceRect,
-        rect,
-        FilterMode.Linear,
-        MipmapMode.Linear,
-        paint,
-      );
-
-    const paint = track(Skia.Paint());
-    if (filterId === 'none') {
-      drawImage(paint);
-      return;
+    const photoPaint = createPhotoPaint(track, image, rect);
+    const paints = [photoPaint];
+    if (filterId !== 'none') {
+      const { glow, vignette, grain, ...tone } = FILTER_RECIPES[filterId];
+      photoPaint.setColorFilter(createToneFilter(track, tone));
+      if (glow) paints.push(createGlowPaint(track, image, rect, glow));
+      if (vignette) paints.push(createVignettePaint(track, rect, vignette));
+      if (grain) paints.push(createGrainPaint(track, rect, grain));
     }
-    const { glow, vignette, grain, ...tone } = FILTER_RECIPES[filterId];
-    paint.setColorFilter(createToneFilter(track, tone));
-    drawImage(paint);
-    if (glow) drawImage(createGlowPaint(track, rect, glow));
-    if (vignette)
-      canvas.drawRect(rect, createVignettePaint(track, rect, vignette));
-    if (grain) canvas.drawRect(rect, createGrainPaint(track, rect, grain));
+    for (const paint of paints) canvas.drawRect(rect, paint);
   });
 
 /** Returns a filtered copy of `image`, which the caller disposes. */

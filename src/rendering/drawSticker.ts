@@ -10,25 +10,21 @@ import { runWithDisposal } from '@/helpers/disposal';
 import type { Size } from '@/helpers/rect';
 import { type Sticker, STICKER_SIZE_PX } from '@/models/sticker';
 import { getGlyph } from '@/models/stickers/catalog';
-import { GLYPH_VIEWBOX_SIZE, type GlyphLayer } from '@/models/stickers/glyph';
+import { type Glyph,GLYPH_VIEWBOX_SIZE } from '@/models/stickers/glyph';
 
-import { createColorPaint } from './createPaint';
-
-const drawLayer = (
-  canvas: SkCanvas,
-  { path, color, strokeWidth }: GlyphLayer,
-): void =>
+const drawGlyph = (canvas: SkCanvas, glyph: Glyph): void =>
   runWithDisposal((track) => {
-    const skiaPath = Skia.Path.MakeFromSVGString(path);
-    if (!skiaPath) throw new Error(`Invalid SVG path data: ${path}`);
-    const paint = createColorPaint(track, color);
-    if (strokeWidth !== undefined) {
-      paint.setStyle(PaintStyle.Stroke);
-      paint.setStrokeWidth(strokeWidth);
-      paint.setStrokeCap(StrokeCap.Round);
-      paint.setStrokeJoin(StrokeJoin.Round);
+    const paint = track(Skia.Paint());
+    paint.setStrokeCap(StrokeCap.Round);
+    paint.setStrokeJoin(StrokeJoin.Round);
+    for (const { path, color, strokeWidth } of glyph) {
+      const skiaPath = Skia.Path.MakeFromSVGString(path);
+      if (!skiaPath) throw new Error(`Invalid SVG path data: ${path}`);
+      paint.setColor(Skia.Color(color));
+      paint.setStyle(strokeWidth ? PaintStyle.Stroke : PaintStyle.Fill);
+      paint.setStrokeWidth(strokeWidth ?? 0);
+      canvas.drawPath(track(skiaPath), paint);
     }
-    canvas.drawPath(track(skiaPath), paint);
   });
 
 export const drawSticker = (
@@ -42,6 +38,6 @@ export const drawSticker = (
   canvas.rotate(sticker.rotation, 0, 0);
   canvas.scale(scale, scale);
   canvas.translate(-GLYPH_VIEWBOX_SIZE / 2, -GLYPH_VIEWBOX_SIZE / 2);
-  for (const layer of getGlyph(sticker)) drawLayer(canvas, layer);
+  drawGlyph(canvas, getGlyph(sticker));
   canvas.restore();
 };
