@@ -1,10 +1,21 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 
-import { createInstance } from 'i18next';
+import { createInstance, type ResourceLanguage } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import type { LanguageCode } from '@/models/language';
+
 import { english } from './english';
+import de from './locales/de.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import id from './locales/id.json';
+import ja from './locales/ja.json';
+import ko from './locales/ko.json';
+import pt from './locales/pt.json';
+import vi from './locales/vi.json';
+import zh from './locales/zh.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,12 +23,25 @@ declare module 'i18next' {
   }
 }
 
+const resources: Record<LanguageCode, ResourceLanguage> = {
+  en: { translation: english },
+  ko: { translation: ko },
+  ja: { translation: ja },
+  zh: { translation: zh },
+  es: { translation: es },
+  pt: { translation: pt },
+  fr: { translation: fr },
+  de: { translation: de },
+  id: { translation: id },
+  vi: { translation: vi },
+};
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: english } },
+  resources,
   initAsync: false,
   // React Native renders interpolated values as plain text.
   interpolation: { escapeValue: false },
