@@ -6,7 +6,7 @@ import { waitForNextFrame } from '@/helpers/waitForNextFrame';
 import { useBackGuard } from './useBackGuard';
 import { useServices } from './useServices';
 
-export interface TaskProgress {
+interface TaskProgress {
   /** Translated text. */
   title: string;
   /** From 0 to 1. */

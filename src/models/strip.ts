@@ -30,8 +30,6 @@ const cutSchema = z.object({
   crop: cropSchema.default(DEFAULT_CROP),
 });
 
-export type Cut = z.infer<typeof cutSchema>;
-
 export const stripFieldsSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   id: idSchema,
