@@ -10,7 +10,7 @@ import { runWithDisposal } from '@/helpers/disposal';
 import type { Size } from '@/helpers/rect';
 import { type Sticker, STICKER_SIZE_PX } from '@/models/sticker';
 import { getGlyph } from '@/models/stickers/catalog';
-import { type Glyph,GLYPH_VIEWBOX_SIZE } from '@/models/stickers/glyph';
+import { type Glyph, GLYPH_VIEWBOX_SIZE } from '@/models/stickers/glyph';
 
 const drawGlyph = (canvas: SkCanvas, glyph: Glyph): void =>
   runWithDisposal((track) => {
