@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import { pressButton } from './support/buttons';
 import { captureDownload, readMeanColor } from './support/downloads';
 import { identifyPose } from './support/identifyPose';
 import { expect, test } from './support/test';
@@ -21,19 +22,17 @@ test('one tap makes a strip that is shared as a file and survives a restart', as
   page,
   app,
 }) => {
-  const getButton = (name: string) =>
-    page.getByRole('button', { name, exact: true });
   const shareStrip = () =>
-    captureDownload(page, () => getButton('Share').click());
+    captureDownload(page, () => pressButton(page, 'Share'));
   await app.launch();
 
   await test.step('shoot, decorate and save', async () => {
-    await getButton('Shutter').click();
-    await getButton('Finish').click();
+    await pressButton(page, 'Shutter');
+    await pressButton(page, 'Finish');
     await page.getByRole('radio', { name: 'Cherry' }).click();
     await page.getByRole('tab', { name: 'Filter' }).click();
     await page.getByRole('radio', { name: 'Mono' }).click();
-    await getButton('Save').click();
+    await pressButton(page, 'Save');
   });
   const { data: strip } = await shareStrip();
 
@@ -64,7 +63,7 @@ test('one tap makes a strip that is shared as a file and survives a restart', as
 
   await test.step('the Library has the same file after a restart', async () => {
     await app.restart();
-    await getButton('Library').click();
+    await pressButton(page, 'Library');
     await page.getByRole('button', { name: /^4-cut strip, / }).click();
     expect((await shareStrip()).data.equals(strip)).toBe(true);
   });

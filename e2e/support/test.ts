@@ -2,10 +2,11 @@ import { expect, test as baseTest } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
 
-/** Messages from the browser build of a dependency, which a phone never logs. */
-const BROWSER_ONLY_MESSAGES = [
+/** Notices from the browser and from the development builds of dependencies. */
+const IGNORED_MESSAGES = [
   /GL Driver Message|software WebGL/,
   /props\.pointerEvents is deprecated/,
+  /Reduced motion setting is enabled/,
 ];
 
 export const test = baseTest.extend<{ app: AppDriver }>({
@@ -16,7 +17,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
       const text = message.text();
       const isProblem =
         ['error', 'warning'].includes(message.type()) &&
-        !BROWSER_ONLY_MESSAGES.some((pattern) => pattern.test(text));
+        !IGNORED_MESSAGES.some((pattern) => pattern.test(text));
       if (isProblem) problems.push(`console.${message.type()}: ${text}`);
     });
     page.on('pageerror', (error) => problems.push(`Uncaught ${error.stack}`));
