@@ -5,7 +5,7 @@ import { resolveFrame } from './frame';
 import { getCutCount, LAYOUTS } from './layout';
 
 /** Leaves room for the perforations of a sprocket frame. */
-export const MIN_SPROCKET_MARGIN = 70;
+const MIN_SPROCKET_MARGIN = 70;
 
 /** Lengths are pixels at 1×. */
 export interface StripGeometry extends Size {
