@@ -5,12 +5,10 @@ import { computeCropRect, DEFAULT_CROP } from '@/models/crop';
 import { LAYOUT_IDS, LAYOUTS } from '@/models/layout';
 
 import type { AppDriver } from './support/AppDriver';
+import { getButton, pressButton } from './support/buttons';
 import { readMeanColor } from './support/downloads';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
-
-const getButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 
 const getDetails = async (
   app: AppDriver,
@@ -22,7 +20,7 @@ const expectReview = (page: Page) =>
 
 /** Takes the only cut of a one-cut layout, and returns its file. */
 const shootSingleCut = async (page: Page, app: AppDriver): Promise<Buffer> => {
-  await getButton(page, 'Shutter').click();
+  await pressButton(page, 'Shutter');
   await expectReview(page);
   const [path] = await getDetails(app, 'shutter');
   return app.readFile(path!);
@@ -34,7 +32,7 @@ test('acceptance 1 and 4: one tap takes four cuts with sound and vibration, and 
 }) => {
   await app.launch();
 
-  await getButton(page, 'Shutter').click();
+  await pressButton(page, 'Shutter');
 
   await expect(page.getByRole('timer')).toBeVisible();
   await expectReview(page);
@@ -56,7 +54,7 @@ test('acceptance 2: reshooting cut 3 takes one photo and returns to Review', asy
   });
 
   await page.getByRole('button', { name: 'Reshoot cut 3' }).click();
-  await getButton(page, 'Shutter').click();
+  await pressButton(page, 'Shutter');
 
   await expectReview(page);
   expect(await getDetails(app, 'shutter')).toHaveLength(1);
@@ -69,7 +67,7 @@ test('acceptance 3: nine volume key presses fill the 3×3 layout in manual mode'
   await page.clock.install();
   await app.launch();
   await page.getByRole('radio', { name: '9-cut 3×3' }).click();
-  await getButton(page, 'Auto').click();
+  await pressButton(page, 'Auto');
   await expect(getButton(page, 'Shutter')).toBeEnabled();
 
   for (let cutCount = 1; cutCount <= 9; cutCount++) {
@@ -89,7 +87,7 @@ test('acceptance 12: with the camera denied, the explanation shows and the Libra
   await expect(page.getByText('The booth needs your camera')).toBeVisible();
   await expect(getButton(page, 'Open Settings')).toBeVisible();
 
-  await getButton(page, 'Go to Library').click();
+  await pressButton(page, 'Go to Library');
 
   await expect(page.getByText('No strips yet')).toBeVisible();
 });
@@ -112,12 +110,12 @@ test('a session killed after its first cut resumes with the second', async ({
   await app.launch({
     settings: { lastLayoutId: 'strip2', leadInSec: 0, intervalSec: 10 },
   });
-  await getButton(page, 'Shutter').click();
+  await pressButton(page, 'Shutter');
   await expect(page.getByLabel('Cut 1, taken')).toBeVisible();
   await app.restart();
   await expect(getButton(page, 'Shutter')).toBeEnabled();
 
-  await getButton(page, 'Resume').click();
+  await pressButton(page, 'Resume');
 
   await expectReview(page);
   expect(await getDetails(app, 'shutter')).toHaveLength(1);
@@ -132,11 +130,11 @@ test('pose ideas from the timer sheet give each cut its own prompt', async ({
   await app.launch({ settings: { captureMode: 'manual' } });
   await page.getByRole('button', { name: /^Timer/ }).click();
   await page.getByRole('switch', { name: 'Pose ideas' }).click();
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
 
   const prompts = new Set<string>();
   for (const number of [1, 2, 3]) {
-    await getButton(page, 'Shutter').click();
+    await pressButton(page, 'Shutter');
     await expect(page.getByLabel(`Cut ${number}, taken`)).toBeVisible();
     prompts.add(await prompt.innerText());
   }

@@ -1,4 +1,5 @@
 import { discardDraft } from '@/actions/draft';
+import { i18n } from '@/i18n/i18n';
 import { isRetake } from '@/models/session';
 import type { Services } from '@/services/services';
 import { useDraftStore } from '@/stores/draft.store';
@@ -7,9 +8,12 @@ import {
   endSession,
   useSessionStore,
 } from '@/stores/session.store';
+import { showToast } from '@/stores/toast.store';
 
 /** Ends any session, and deletes the draft with its shots. Never rejects. */
 export const discardSession = (services: Services): Promise<void> => {
+  const hasShots = useDraftStore.getState().draft?.shots.some(Boolean);
+  if (hasShots) showToast('info', i18n.t('session.discarded'));
   endSession();
   return discardDraft(services);
 };

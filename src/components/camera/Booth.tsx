@@ -68,7 +68,11 @@ export const Booth = ({ onImport, onCancel }: Props): ReactElement => {
         </View>
         <Viewfinder cropRef={cropRef} isAdjustable={isAdjustable} />
         <View
-          className={`z-10 ${isSideways ? 'h-auto w-[92px] pl-2 pt-0' : 'h-[76px] w-auto pl-0 pt-2'}`}
+          className={
+            isSideways
+              ? 'h-auto w-[92px] pl-2 pt-0'
+              : 'h-[76px] w-auto pl-0 pt-2'
+          }
         >
           {hasSession ? (
             <View className={`flex-1 ${isSideways ? 'px-0' : 'px-4'}`}>

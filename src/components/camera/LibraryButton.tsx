@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { getStripFilePath } from '@/actions/stripPaths';
 import { Icon } from '@/components/Icon';
@@ -23,16 +24,18 @@ export const LibraryButton = (): ReactElement => {
       className="size-[52px] items-center justify-center rounded-tile border-2 border-outline bg-control p-0.5"
     >
       {newestStrip ? (
-        <Image
-          source={files.getUri(
-            getStripFilePath(newestStrip.id, newestStrip.thumbnail.filePath),
-          )}
-          alt=""
-          cachePolicy="memory"
-          contentFit="cover"
-          contentPosition="top"
-          style={{ width: '100%', height: '100%', borderRadius: 10 }}
-        />
+        <View aria-hidden className="size-full overflow-hidden rounded-[10px]">
+          <Image
+            source={files.getUri(
+              getStripFilePath(newestStrip.id, newestStrip.thumbnail.filePath),
+            )}
+            alt=""
+            cachePolicy="memory"
+            contentFit="cover"
+            contentPosition="top"
+            style={{ flex: 1 }}
+          />
+        </View>
       ) : (
         <Icon name="image-multiple-outline" />
       )}

@@ -9,8 +9,7 @@ import { Slider, type SliderProps } from '@/components/Slider';
 import { setExposure, setZoom, useCameraStore } from '@/stores/camera.store';
 
 const STEP = 0.1;
-/** The slider library reads a value of 0 as unset, so the exposure slider runs from 0 to 2. */
-const EXPOSURE_OFFSET = 1;
+
 const SCRIM_COLORS = ['#00000000', '#00000099', '#000000B3'] as const;
 const SCRIM_LOCATIONS = [0, 0.45, 1] as const;
 
@@ -57,10 +56,8 @@ export const ViewfinderSliders = ({
   const { maxZoom, hasExposure } = status.controller.capabilities;
   if (maxZoom === 1 && !hasExposure) return null;
 
-  // Rounding removes the slider's floating-point error, and adding 0 turns -0 into 0.
-  const shownExposure = Math.round(exposure * 10) / 10 + 0;
   const exposureKey =
-    shownExposure > 0 ? 'camera.exposureValuePositive' : 'camera.exposureValue';
+    exposure > 0 ? 'camera.exposureValuePositive' : 'camera.exposureValue';
   return (
     <View className="items-center px-3 pb-1 pt-5">
       <LinearGradient
@@ -88,11 +85,11 @@ export const ViewfinderSliders = ({
             icon="white-balance-sunny"
             isCompact={isCompact}
             label={t('camera.exposure')}
-            value={exposure + EXPOSURE_OFFSET}
-            valueText={t(exposureKey, { value: shownExposure })}
-            min={0}
-            max={2 * EXPOSURE_OFFSET}
-            onChange={(value) => setExposure(value - EXPOSURE_OFFSET)}
+            value={exposure}
+            valueText={t(exposureKey, { value: exposure })}
+            min={-1}
+            max={1}
+            onChange={setExposure}
           />
         )}
       </View>
