@@ -1,13 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { getButton } from './support/buttons';
 import { captureDownloads } from './support/downloads';
 import { expect, test } from './support/test';
 
 const getTiles = (page: Page): Locator => page.getByLabel(/, \d+ \w+ \d{4}/);
-
-const getButton = (container: Page | Locator, name: string): Locator =>
-  container.getByRole('button', { name, exact: true });
 
 test('acceptance 6: an empty library shows "No strips yet"', async ({
   page,

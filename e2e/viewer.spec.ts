@@ -1,36 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import type { AppDriver } from './support/AppDriver';
 import { captureDownload, readMeanColor } from './support/downloads';
 import { expect, test } from './support/test';
+import { dragTouches } from './support/touches';
 
 const getStrip = (page: Page, position: number): Locator =>
   page.getByRole('img', { name: `Strip ${position} of` });
 
 const getBox = async (locator: Locator) => (await locator.boundingBox())!;
-
-/** Moves each touch point from its first position to its second, all at the same time. */
-const dragTouches = async (
-  page: Page,
-  paths: [fromX: number, toX: number][],
-): Promise<void> => {
-  const session = await page.context().newCDPSession(page);
-  const stepCount = 8;
-  for (let step = 0; step <= stepCount; step++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: paths.map(([fromX, toX], id) => ({
-        id,
-        x: fromX + ((toX - fromX) * step) / stepCount,
-        y: 400,
-      })),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
-};
 
 test.describe('gestures', () => {
   test.use({ hasTouch: true });
@@ -42,7 +21,12 @@ test.describe('gestures', () => {
     });
     await getStrip(page, 1).waitFor();
 
-    await dragTouches(page, [[360, 30]]);
+    await dragTouches(page, [
+      [
+        { x: 360, y: 400 },
+        { x: 30, y: 400 },
+      ],
+    ]);
 
     await expect(page.getByText(/· Polaroid$/)).toBeVisible();
     await expect(getStrip(page, 2)).toBeInViewport({ ratio: 0.99 });
@@ -53,8 +37,14 @@ test.describe('gestures', () => {
     const { width } = await getBox(getStrip(page, 1));
 
     await dragTouches(page, [
-      [170, 40],
-      [220, 350],
+      [
+        { x: 170, y: 400 },
+        { x: 40, y: 400 },
+      ],
+      [
+        { x: 220, y: 400 },
+        { x: 350, y: 400 },
+      ],
     ]);
 
     await expect
@@ -83,44 +73,42 @@ test('Next strip pages without a gesture', async ({ page, app }) => {
 });
 
 test.describe('a just-saved strip', () => {
-  /** Opens the Viewer, and returns the strip's top edge in the first frame that contains it. */
-  const getFirstStripY = async (
+  /** Opens the Viewer, and returns the strip's top edge in each frame until that edge is on screen. */
+  const recordStripYs = async (
     page: Page,
-    openViewer: () => Promise<void>,
-  ): Promise<number> => {
-    const [handle] = await Promise.all([
-      page.waitForFunction(() =>
-        document
-          .querySelector('img[alt^="Strip 1"]')
-          ?.getBoundingClientRect()
-          .toJSON(),
-      ),
-      openViewer(),
+    app: AppDriver,
+  ): Promise<number[]> => {
+    const [stripYs] = await Promise.all([
+      page.evaluate(async () => {
+        const ys: number[] = [];
+        while ((ys.at(-1) ?? 0) <= 0) {
+          await new Promise(requestAnimationFrame);
+          const image = document.querySelector('img[alt^="Strip 1"]');
+          if (image) ys.push(image.getBoundingClientRect().y);
+        }
+        return ys;
+      }),
+      app.navigate('/viewer/sample-1?saved=1'),
     ]);
-    return (await handle.jsonValue()).y;
+    return stripYs;
   };
 
   test('slides down out of the printer', async ({ page, app }) => {
-    await page.emulateMedia({ reducedMotion: 'no-preference' });
     await app.launch({ strips: 1 });
 
-    const firstY = await getFirstStripY(page, () =>
-      app.navigate('/viewer/sample-1?saved=1'),
-    );
+    const stripYs = await recordStripYs(page, app);
 
-    expect(firstY).toBeLessThan(0);
-    await expect(getStrip(page, 1)).toBeInViewport({ ratio: 0.99 });
+    expect(new Set(stripYs).size).toBeGreaterThan(2);
+    expect(stripYs).toEqual([...stripYs].sort((a, b) => a - b));
   });
 
   test('appears at once with Reduce Motion', async ({ page, app }) => {
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await app.launch({ strips: 1 });
 
-    const firstY = await getFirstStripY(page, () =>
-      app.navigate('/viewer/sample-1?saved=1'),
-    );
+    const stripYs = await recordStripYs(page, app);
 
-    expect(firstY).toBeGreaterThan(0);
+    expect(stripYs).toHaveLength(1);
   });
 });
 

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../support/buttons';
 import type { Scenario } from '../support/scenario';
 import { t } from '../support/translate';
-
-const pressButton = (page: Page, name: string): Promise<void> =>
-  page.getByRole('button', { name, exact: true }).click();
 
 const selectStrips = async (page: Page): Promise<void> => {
   await pressButton(page, t('library.select'));

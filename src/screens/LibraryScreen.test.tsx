@@ -15,15 +15,10 @@ const STRIPS = [
   { layoutId: 'square', frameId: 'mint', favourite: true },
 ];
 
-const renderLibrary = async (services) => {
-  await renderApp(services, '/library');
-  await advanceTime(100);
-};
-
 const openLibrary = async () => {
   const services = createTestServices();
   const strips = await seedStrips(services, STRIPS);
-  await renderLibrary(services);
+  await renderApp(services, '/library');
   return { services, strips };
 };
 
@@ -87,7 +82,7 @@ describe('browsing', () => {
     const listSpy = jest
       .spyOn(services.files, 'listDirectory')
       .mockRejectedValue(new Error('I/O error'));
-    await renderLibrary(services);
+    await renderApp(services, '/library');
     listSpy.mockRestore();
 
     await press('Retry');

@@ -5,6 +5,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { readStrip } from '@/actions/readStrip';
+import { TEMPORARY_DIRECTORY } from '@/actions/temporaryFiles';
 import { useDraftStore } from '@/stores/draft.store';
 import {
   toggleSortOrder,
@@ -232,5 +233,37 @@ describe('Edit again', () => {
 
     expect(screen.getByText(/^Couldn’t open this strip/)).toBeOnTheScreen();
     expect(screen).toHavePathname('/viewer/middle');
+  });
+});
+
+describe('the story image', () => {
+  const openStorySheet = async () => {
+    await press('More');
+    await press(/^Story image/);
+    await advanceTime(500);
+  };
+
+  test('can be made with Retry after a failed write', async () => {
+    const services = await openViewer('middle');
+    jest
+      .spyOn(services.files, 'writeBytes')
+      .mockRejectedValueOnce(new Error('No space'));
+    await openStorySheet();
+
+    await press('Retry');
+    await advanceTime(500);
+
+    expect(screen.getByLabelText('Story image preview')).toBeOnTheScreen();
+  });
+
+  test('leaves no temporary file after its sheet closes', async () => {
+    const { files } = await openViewer('middle');
+    await openStorySheet();
+    expect(await files.listDirectory(TEMPORARY_DIRECTORY)).toHaveLength(1);
+
+    fireEvent(screen.getByLabelText('Story image'), 'accessibilityEscape');
+    await advanceTime(300);
+
+    expect(await files.listDirectory(TEMPORARY_DIRECTORY)).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { Header } from '@/components/Header';
@@ -13,9 +13,11 @@ import {
 import { showToast } from '@/stores/toast.store';
 
 import { FilterBar } from './FilterBar';
-import { type FilterSheetName,FilterSheets } from './FilterSheets';
+import { type FilterSheetName, FilterSheets } from './FilterSheets';
 
-/** From this width in points, the filters share the title's row. */
+/** In points at the default text size. Below it, "Select all" is an icon, to leave room for the title. */
+const MIN_TEXT_BUTTON_WIDTH = 375;
+/** From this width, the filters share the title's row. */
 const MIN_SINGLE_ROW_WIDTH = 800;
 
 interface Props {
@@ -30,7 +32,12 @@ export const LibraryHeader = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const sortOrder = useLibraryViewStore((state) => state.sortOrder);
-  const isSingleRow = useSafeAreaFrame().width >= MIN_SINGLE_ROW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const isNarrow = width / fontScale < MIN_TEXT_BUTTON_WIDTH;
+  const toggleAllLabel = t(
+    selection.isAllSelected ? 'library.deselectAll' : 'library.selectAll',
+  );
   const [openSheet, setOpenSheet] = useState<FilterSheetName | null>(null);
   const filterBar = <FilterBar onOpenSheet={setOpenSheet} />;
   const count = selection.selectedStrips.length;
@@ -51,14 +58,15 @@ export const LibraryHeader = ({
           onLeadingPress={selection.endSelection}
         >
           {isSingleRow && filterBar}
-          <Chip
-            label={t(
-              selection.isAllSelected
-                ? 'library.deselectAll'
-                : 'library.selectAll',
-            )}
-            onPress={selection.toggleAllStrips}
-          />
+          {isNarrow ? (
+            <IconButton
+              icon={selection.isAllSelected ? 'select-off' : 'select-all'}
+              label={toggleAllLabel}
+              onPress={selection.toggleAllStrips}
+            />
+          ) : (
+            <Chip label={toggleAllLabel} onPress={selection.toggleAllStrips} />
+          )}
         </Header>
       ) : (
         <Header title={t('common.library')}>

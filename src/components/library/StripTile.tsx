@@ -21,7 +21,7 @@ interface Props {
   onLongPress?: (stripId: string) => void;
 }
 
-const MissingThumbnail = (): ReactElement => {
+const MissingFile = (): ReactElement => {
   const { t } = useTranslation();
   return (
     <View className="flex-1 items-center justify-center gap-1.5">
@@ -77,7 +77,13 @@ export const StripTile = memo(function StripTile({
       <StripImage
         stripId={summary.id}
         filePath={summary.thumbnail.filePath}
-        fallback={<MissingThumbnail />}
+        fallback={
+          <StripImage
+            stripId={summary.id}
+            filePath={summary.filePath}
+            fallback={<MissingFile />}
+          />
+        }
       />
       {summary.favourite && (
         <View className="absolute bottom-1 left-1 size-[22px] items-center justify-center rounded-full bg-control">

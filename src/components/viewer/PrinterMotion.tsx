@@ -6,39 +6,28 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
-  Easing,
   interpolate,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
-  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 
 import type { Size } from '@/helpers/rect';
 
 const FEED_STEP_COUNT = 4;
-const FEED_STEP_MS = 260;
-const FEED_PAUSE_MS = 60;
-const FEED_MS = FEED_STEP_COUNT * (FEED_PAUSE_MS + FEED_STEP_MS);
+const FEED_MS = 1300;
 const RELEASE_MS = 600;
 
 /** In points. The strip falls this far from the slot to its resting position. */
 const DROP_DISTANCE = 6;
 
-/** Animates from 0 to 1 in steps, as a printer's rollers advance the paper. */
-const animateFeed = (): number =>
-  withSequence(
-    ...Array.from({ length: FEED_STEP_COUNT }, (_, index) =>
-      withDelay(
-        FEED_PAUSE_MS,
-        withTiming((index + 1) / FEED_STEP_COUNT, {
-          duration: FEED_STEP_MS,
-          easing: Easing.inOut(Easing.quad),
-        }),
-      ),
-    ),
-  );
+/** Eases from 0 to 1 and stops briefly after each step, as a printer's rollers advance the paper. */
+const easeInSteps = (time: number): number => {
+  'worklet';
+  const angle = 2 * Math.PI * FEED_STEP_COUNT;
+  return time - Math.sin(angle * time) / angle;
+};
 
 interface Props {
   size: Size;
@@ -67,7 +56,7 @@ export const PrinterMotion = ({
       releaseProgress.set(1);
       return undefined;
     }
-    feedProgress.set(animateFeed());
+    feedProgress.set(withTiming(1, { duration: FEED_MS, easing: easeInSteps }));
     releaseProgress.set(
       withDelay(FEED_MS, withTiming(1, { duration: RELEASE_MS })),
     );
