@@ -1,14 +1,20 @@
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import type { Rect } from '@/helpers/rect';
 import type { Sticker } from '@/models/sticker';
-import type { Strip } from '@/models/strip';
 
-import type { AppDriver } from './support/AppDriver';
+import {
+  captureRect,
+  extractCell,
+  getButton,
+  getCut,
+  openEditAgain,
+  readStrip,
+  saveStrip,
+} from './support/editor';
 import { compareImages, findRedCentroid } from './support/measureImages';
-import { dragTouches, getCenter, offsetPoint } from './support/touches';
 import { expect, test } from './support/test';
+import { dragTouches, getCenter, offsetPoint } from './support/touches';
 import { t } from './support/translate';
 
 const HEART: Sticker = {
@@ -20,55 +26,8 @@ const HEART: Sticker = {
   rotation: 0,
 };
 
-const STRIPS_DIRECTORY = 'documents/libraries/1/strips';
-
-const getButton = (page: Page, name: string): Locator =>
-  page.getByRole('button', { name, exact: true });
-
-const getCut = (page: Page, number: number): Locator =>
-  getButton(page, t('editor.cut.adjust', { number }));
-
 const getHeart = (page: Page): Locator =>
   page.getByRole('radio', { name: t('stickers.glyphs.redHeart') });
-
-const readStrip = async (
-  app: AppDriver,
-  stripId: string,
-): Promise<{ strip: Strip; image: Buffer }> => {
-  const directory = `${STRIPS_DIRECTORY}/${stripId}`;
-  const strip = JSON.parse(
-    String(await app.readFile(`${directory}/strip.json`)),
-  );
-  return { strip, image: await app.readFile(`${directory}/${strip.filePath}`) };
-};
-
-/** Presses the buttons that save, and returns the strip that the Viewer then shows. */
-const saveStrip = async (
-  page: Page,
-  app: AppDriver,
-  modeLabel?: string,
-): ReturnType<typeof readStrip> => {
-  await getButton(page, t('common.save')).click();
-  if (modeLabel) await getButton(page, modeLabel).click();
-  await page.waitForURL(/\/viewer\//);
-  return readStrip(app, new URL(page.url()).pathname.split('/').at(-1)!);
-};
-
-/** `cellIndex` is a cell of the default 4-cut strip at 1×. */
-const extractCell = (image: Buffer, cellIndex: number): Promise<Buffer> =>
-  sharp(image)
-    .extract({ left: 30, top: 30 + 400 * cellIndex, width: 540, height: 380 })
-    .png()
-    .toBuffer();
-
-const captureRect = (page: Page, clip: Rect): Promise<Buffer> =>
-  page.screenshot({ clip, scale: 'css' });
-
-const openEditAgain = async (page: Page): Promise<void> => {
-  await getButton(page, t('viewer.more')).click();
-  await page.getByRole('button', { name: t('viewer.editAgain') }).click();
-  await getCut(page, 1).waitFor();
-};
 
 test.use({ hasTouch: true });
 
@@ -162,6 +121,22 @@ test('the colour picker sets the colour of the exported frame', async ({
     .toBuffer();
   expect(Math.abs(green! - blue!)).toBeLessThan(10);
   expect(green! - red!).toBeGreaterThan(80);
+});
+
+test('Back returns to Review, and Finish reopens the same design', async ({
+  page,
+  app,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.launch({ path: '/review', draft: { stage: 'review' } });
+  const mintFrame = page.getByRole('radio', { name: t('frames.mint') });
+  await getButton(page, t('review.finish')).click();
+  await mintFrame.click();
+
+  await getButton(page, t('common.back')).click();
+  await getButton(page, t('review.finish')).click();
+
+  await expect(mintFrame).toBeChecked();
 });
 
 test.describe('Adjust cuts', () => {

@@ -138,5 +138,17 @@ export const scenarios: Scenario[] = [
       await page.getByText(t('editor.failures.storageFull.title')).waitFor();
     },
   },
+  {
+    name: 'editor-save-choice',
+    path: '/viewer/sample-1',
+    strips: 1,
+    prepare: async ({ page }) => {
+      await pressButton(page, t('viewer.more'));
+      await page.getByRole('button', { name: t('viewer.editAgain') }).click();
+      await page.getByRole('tablist').waitFor();
+      await pressButton(page, t('common.save'));
+      await page.getByText(t('editor.save.choiceTitle')).waitFor();
+    },
+  },
   { name: 'editor-empty', path: '/editor' },
 ];

@@ -3,10 +3,10 @@ import { create } from 'zustand';
 import type { Edit } from '@/models/edit';
 import { EMPTY_HISTORY, type History } from '@/models/history';
 
-export type EditorTab = 'frame' | 'filter' | 'stickers' | 'caption' | 'layout';
+type EditorTab = 'frame' | 'filter' | 'stickers' | 'caption' | 'layout';
 
 /** A task whose controls replace the tabs until the user is done. */
-export type EditorTool =
+type EditorTool =
   | { name: 'customFrame' }
   | { name: 'sticker' }
   | { name: 'cut'; cellIndex: number };

@@ -92,8 +92,13 @@ export const CropCanvas = ({
     <GestureDetector gesture={gesture}>
       <View collapsable={false} className="absolute inset-0 bg-background">
         <Animated.View
+          aria-hidden
           style={[
-            { position: 'absolute', transformOrigin: 'top left' },
+            {
+              position: 'absolute',
+              transformOrigin: 'top left',
+              pointerEvents: 'none',
+            },
             photoStyle,
           ]}
         >
@@ -104,7 +109,6 @@ export const CropCanvas = ({
             contentFit="fill"
             // The view is scaled up to four times.
             allowDownscaling={false}
-            pointerEvents="none"
             style={{
               width: source.width * baseScale,
               height: source.height * baseScale,

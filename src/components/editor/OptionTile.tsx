@@ -28,6 +28,7 @@ export const OptionTile = ({
     className="items-center gap-1 py-1"
   >
     <View
+      aria-hidden
       className={`rounded-[17px] border-2 p-0.5 ${isSelected ? 'border-accent' : 'border-transparent'}`}
     >
       <View
