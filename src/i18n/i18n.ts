@@ -6,8 +6,8 @@ import { initReactI18next } from 'react-i18next';
 
 import type { LanguageCode } from '@/models/language';
 
-import { english } from './english';
 import de from './locales/de.json';
+import en from './locales/en.json';
 import es from './locales/es.json';
 import fr from './locales/fr.json';
 import id from './locales/id.json';
@@ -19,12 +19,12 @@ import zh from './locales/zh.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof english };
+    resources: { translation: typeof en };
   }
 }
 
 const resources: Record<LanguageCode, ResourceLanguage> = {
-  en: { translation: english },
+  en: { translation: en },
   ko: { translation: ko },
   ja: { translation: ja },
   zh: { translation: zh },
