@@ -33,8 +33,6 @@ const draftCellSchema = z.object({
   crop: cropSchema,
 });
 
-export type DraftCell = z.infer<typeof draftCellSchema>;
-
 /** The strip in progress. It is persisted after each change. */
 export const draftSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),

@@ -1,4 +1,4 @@
-export type KeyValueEntry = readonly [key: string, value: string | null];
+type KeyValueEntry = readonly [key: string, value: string | null];
 
 /** A damaged store is reset and then reads as empty, so an absent key does not prove absent data. */
 export interface KeyValueService {

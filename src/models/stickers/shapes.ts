@@ -53,7 +53,7 @@ export const createHeartPath = createShapeFactory([
 ]);
 
 /** The gloss on the left lobe of a heart with the same arguments. */
-export const createHeartGlossPath = createShapeFactory([
+const createHeartGlossPath = createShapeFactory([
   ['M', -0.76, -0.2],
   ['C', -0.84, -0.48, -0.62, -0.7, -0.42, -0.64],
   ['C', -0.32, -0.6, -0.36, -0.5, -0.45, -0.47],
