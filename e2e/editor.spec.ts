@@ -3,10 +3,10 @@ import sharp from 'sharp';
 
 import type { Sticker } from '@/models/sticker';
 
+import { getButton } from './support/buttons';
 import {
   captureRect,
   extractCell,
-  getButton,
   getCut,
   openEditAgain,
   readStrip,

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { DraftSample } from '../../dev/samples/sampleTypes';
+import { pressButton } from '../support/buttons';
 import type { Scenario } from '../support/scenario';
 import { t } from '../support/translate';
 
@@ -33,9 +34,6 @@ const GRID_DRAFT: DraftSample = {
     },
   ],
 };
-
-const pressButton = (page: Page, name: string): Promise<void> =>
-  page.getByRole('button', { name, exact: true }).click();
 
 const pressRadio = (page: Page, name: string): Promise<void> =>
   page.getByRole('radio', { name, exact: true }).click();

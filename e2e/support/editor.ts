@@ -5,12 +5,10 @@ import type { Rect } from '@/helpers/rect';
 import type { Strip } from '@/models/strip';
 
 import type { AppDriver } from './AppDriver';
+import { getButton } from './buttons';
 import { t } from './translate';
 
 const STRIPS_DIRECTORY = 'documents/libraries/1/strips';
-
-export const getButton = (page: Page, name: string): Locator =>
-  page.getByRole('button', { name, exact: true });
 
 export const getCut = (page: Page, number: number): Locator =>
   getButton(page, t('editor.cut.adjust', { number }));

@@ -104,7 +104,7 @@ export const CropCanvas = ({
         >
           <Image
             source={uri}
-            alt=""
+            accessibilityLabel=""
             cachePolicy="memory"
             contentFit="fill"
             // The view is scaled up to four times.

@@ -45,7 +45,7 @@ export const FilterTab = ({
           {uris && (
             <Image
               source={uris[filterId]}
-              alt=""
+              accessibilityLabel=""
               cachePolicy="none"
               style={StyleSheet.absoluteFill}
             />
