@@ -14,7 +14,7 @@ export interface CountdownPhase {
   remainingSec: number;
 }
 
-export interface CapturingPhase {
+interface CapturingPhase {
   type: 'capturing';
   shotIndex: number;
   /** When the capture was due. The next deadline counts from it, so that delays do not add up. */

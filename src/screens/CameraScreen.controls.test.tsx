@@ -1,12 +1,14 @@
 import { openCamera, pressButton } from '@test/cameraScreenSupport';
-import { adjustSlider, advanceTime } from '@test/renderApp';
+import { adjustSlider, advanceTime, reportLayout } from '@test/renderApp';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import english from '@/i18n/locales/en.json';
 import { useSettingsStore } from '@/stores/settings.store';
 
 const pressControl = async (role, name) => {
@@ -142,4 +144,72 @@ test('controls that the camera lacks are hidden', async () => {
   expect(
     screen.queryAllByLabelText(/^(Flash|Mirror|Switch camera|Zoom|Exposure)$/),
   ).toEqual([]);
+});
+
+describe('during a session', () => {
+  test('the counter and the slots follow the cuts', async () => {
+    await openCamera();
+    await pressButton('Shutter');
+    await reportLayout();
+
+    await advanceTime(3000);
+
+    expect(
+      screen.getByRole('heading', { name: 'Cut 2 of 4' }),
+    ).toHaveTextContent('2/4');
+    expect(screen.getByLabelText('Cut 1, taken')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Cut 2, not taken yet')).toBeOnTheScreen();
+  });
+
+  test('the countdown is announced to screen readers', async () => {
+    await openCamera();
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+    await pressButton('Shutter');
+    await advanceTime(1000);
+    await advanceTime(1000);
+
+    expect(announce.mock.calls.flat()).toEqual(['3', '2', '1']);
+  });
+
+  test('manual mode announces the next cut to screen readers', async () => {
+    await openCamera({ settings: { captureMode: 'manual' } });
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+    await pressButton('Shutter');
+
+    expect(announce).toHaveBeenLastCalledWith('Cut 2 of 4');
+  });
+
+  test('a countdown tick renders neither the viewfinder nor the controls again', async () => {
+    const services = await openCamera();
+    await pressButton('Shutter');
+    const getRenderedProps = () => [
+      services.camera.getPreviewProps(),
+      screen.getByRole('button', { name: 'Cancel' }).props,
+    ];
+    const [previewProps, cancelProps] = getRenderedProps();
+
+    await advanceTime(1000);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('2');
+    expect(getRenderedProps()[0]).toBe(previewProps);
+    expect(getRenderedProps()[1]).toBe(cancelProps);
+  });
+
+  test('pose ideas show a new prompt for each cut', async () => {
+    await openCamera({ settings: { poseIdeas: true } });
+    const getPose = () =>
+      Object.values(english.poses).find((pose) => screen.queryByText(pose));
+    await pressButton('Shutter');
+    const firstPose = getPose();
+
+    await advanceTime(3000);
+
+    expect([firstPose, getPose()]).toEqual([
+      expect.any(String),
+      expect.any(String),
+    ]);
+    expect(getPose()).not.toBe(firstPose);
+  });
 });
