@@ -1,8 +1,4 @@
 import { i18n } from '@/i18n/i18n';
-import type { LanguageCode } from '@/models/language';
 
-export const getTranslator = (language: LanguageCode) =>
-  i18n.getFixedT(language);
-
-/** Translates a key to English, the language that the app launches in. */
-export const t = getTranslator('en');
+/** Translates a key to English, the language that the app launches in. `t(key, { lng })` selects another. */
+export const t = i18n.getFixedT('en');
