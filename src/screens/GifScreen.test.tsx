@@ -166,4 +166,17 @@ describe('GifScreen', () => {
 
     expect(screen.getByRole('button', { name: 'Save GIF' })).toBeOnTheScreen();
   });
+
+  it('makes no GIF when the gallery permission is denied', async () => {
+    const { services } = await openGifMaker();
+    services.gallery.requestPermission.mockResolvedValue(false);
+    const writeBytes = jest.spyOn(services.files, 'writeBytes');
+
+    await press('button', 'Save GIF');
+
+    expect(
+      screen.getByRole('button', { name: 'Open Settings' }),
+    ).toBeOnTheScreen();
+    expect(writeBytes).not.toHaveBeenCalled();
+  });
 });

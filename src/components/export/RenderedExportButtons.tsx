@@ -36,7 +36,8 @@ export const RenderedExportButtons = ({
   const { t } = useTranslation();
   const services = useServices();
   const { runBatch, progressSheet } = useBatchTask();
-  const { shareFiles, saveFiles, exportSheets } = useFileExport();
+  const { shareFiles, saveFiles, requestGalleryAccess, exportSheets } =
+    useFileExport();
   const [busyDestination, setBusyDestination] = useState<Destination | null>(
     null,
   );
@@ -63,6 +64,10 @@ export const RenderedExportButtons = ({
     setBusyDestination(null);
   };
 
+  const saveToGallery = async (): Promise<void> => {
+    if (await requestGalleryAccess()) await exportTo('gallery');
+  };
+
   return (
     <View className="flex-row gap-2.5 px-4 pb-1 pt-2">
       <Button
@@ -79,7 +84,7 @@ export const RenderedExportButtons = ({
         label={saveLabel}
         isBusy={busyDestination === 'gallery'}
         disabled={busyDestination === 'share'}
-        onPress={() => void exportTo('gallery')}
+        onPress={() => void saveToGallery()}
         className="shrink grow"
       />
       {progressSheet}

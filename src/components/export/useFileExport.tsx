@@ -10,10 +10,12 @@ import { showToast } from '@/stores/toast.store';
 import { showSaveToast, showShareToast } from './exportToasts';
 import { useBatchTask } from './useBatchTask';
 
-/** Both functions copy their files, report their own result and never reject. */
+/** The functions report their own result and never reject. Files are copied, so the caller may delete them. */
 export interface FileExport {
   shareFiles: (files: readonly ExportFile[]) => Promise<void>;
   saveFiles: (files: readonly ExportFile[]) => Promise<void>;
+  /** Shows the prompt when it resolves with false. `saveFiles` calls it; call it earlier to precede slow work. */
+  requestGalleryAccess: () => Promise<boolean>;
   /** The progress sheet and the gallery permission prompt, for the screen to render. */
   exportSheets: ReactElement;
 }
@@ -42,12 +44,20 @@ export const useFileExport = (): FileExport => {
     }
   };
 
-  const handleSave: FileExport['saveFiles'] = async (files) => {
+  const requestGalleryAccess = async (): Promise<boolean> => {
     try {
-      if (!(await services.gallery.requestPermission())) {
-        setIsPromptOpen(true);
-        return;
-      }
+      const isAllowed = await services.gallery.requestPermission();
+      setIsPromptOpen(!isAllowed);
+      return isAllowed;
+    } catch {
+      showToast('error', t('fileExport.saveFailed'));
+      return false;
+    }
+  };
+
+  const handleSave: FileExport['saveFiles'] = async (files) => {
+    if (!(await requestGalleryAccess())) return;
+    try {
       const batch = describeBatch(t('fileExport.saving'), files);
       await runBatch(batch, async (options) =>
         showSaveToast(await saveFilesToGallery(services, files, options)),
@@ -78,5 +88,10 @@ export const useFileExport = (): FileExport => {
     </>
   );
 
-  return { shareFiles: handleShare, saveFiles: handleSave, exportSheets };
+  return {
+    shareFiles: handleShare,
+    saveFiles: handleSave,
+    requestGalleryAccess,
+    exportSheets,
+  };
 };
