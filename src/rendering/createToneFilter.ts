@@ -13,31 +13,26 @@ const LUMA_WEIGHTS: Rgb = [0.36, 0.54, 0.1];
 
 const BLACK: Rgb = [0, 0, 0];
 const WHITE: Rgb = [1, 1, 1];
+const CHANNELS = [0, 1, 2] as const;
+const ALPHA_ROW = [0, 0, 0, 1, 0];
 
-const createSaturationFilter = (saturation: number): SkColorFilter => {
-  const [red, green, blue] = LUMA_WEIGHTS;
-  const rest = 1 - saturation;
-  // prettier-ignore
-  return Skia.ColorFilter.MakeMatrix([
-    red * rest + saturation, green * rest, blue * rest, 0, 0,
-    red * rest, green * rest + saturation, blue * rest, 0, 0,
-    red * rest, green * rest, blue * rest + saturation, 0, 0,
-    0, 0, 0, 1, 0,
-  ]);
+/** Changes the saturation, then maps black to `black` and white to `white`, linearly in between. */
+const createLevelsFilter = (
+  black: Rgb,
+  white: Rgb,
+  saturation = 1,
+): SkColorFilter => {
+  const colorRows = CHANNELS.flatMap((output) => {
+    const range = white[output] - black[output];
+    const weights = CHANNELS.map(
+      (input) =>
+        LUMA_WEIGHTS[input] * (1 - saturation) +
+        (input === output ? saturation : 0),
+    );
+    return [...weights.map((weight) => weight * range), 0, black[output]];
+  });
+  return Skia.ColorFilter.MakeMatrix([...colorRows, ...ALPHA_ROW]);
 };
-
-/** Maps black to `black` and white to `white`, linearly in between. */
-const createLevelsFilter = (black: Rgb, white: Rgb): SkColorFilter =>
-  // prettier-ignore
-  Skia.ColorFilter.MakeMatrix([
-    white[0] - black[0], 0, 0, 0, black[0],
-    0, white[1] - black[1], 0, 0, black[1],
-    0, 0, white[2] - black[2], 0, black[2],
-    0, 0, 0, 1, 0,
-  ]);
-
-const createInvertFilter = (): SkColorFilter =>
-  createLevelsFilter(WHITE, BLACK);
 
 /** Soft light with a colour below mid-grey is the curve x − amount·x·(1 − x), which never clips. */
 const createDarkenFilter = (amounts: Rgb): SkColorFilter =>
@@ -60,16 +55,20 @@ export const createToneFilter = (
     whitePoint = WHITE,
   }: FilterRecipe,
 ): SkColorFilter => {
-  const steps = [createSaturationFilter(saturation)];
-  if (lighten) {
-    steps.push(
-      createInvertFilter(),
-      createDarkenFilter(lighten),
-      createInvertFilter(),
-    );
+  // Lightening is darkening the negative. Each step costs time on every pixel, so the two
+  // inversions are part of the steps beside them.
+  const steps = [
+    createLevelsFilter(WHITE, BLACK, saturation),
+    createDarkenFilter(lighten),
+  ];
+  if (darken) {
+    steps.push(createLevelsFilter(WHITE, BLACK), createDarkenFilter(darken));
+    if (blackPoint !== BLACK || whitePoint !== WHITE) {
+      steps.push(createLevelsFilter(blackPoint, whitePoint));
+    }
+  } else {
+    steps.push(createLevelsFilter(whitePoint, blackPoint));
   }
-  if (darken) steps.push(createDarkenFilter(darken));
-  steps.push(createLevelsFilter(blackPoint, whitePoint));
   return steps
     .map(track)
     .reduce((inner, outer) =>

@@ -2,6 +2,7 @@ import {
   PaintStyle,
   type SkCanvas,
   Skia,
+  type SkPicture,
   StrokeCap,
   StrokeJoin,
 } from '@shopify/react-native-skia';
@@ -11,6 +12,10 @@ import type { Size } from '@/helpers/rect';
 import { type Sticker, STICKER_SIZE_PX } from '@/models/sticker';
 import { getGlyph } from '@/models/stickers/catalog';
 import { type Glyph, GLYPH_VIEWBOX_SIZE } from '@/models/stickers/glyph';
+
+import { recordPicture } from './recordPicture';
+
+const GLYPH_SIZE = { width: GLYPH_VIEWBOX_SIZE, height: GLYPH_VIEWBOX_SIZE };
 
 const drawGlyph = (canvas: SkCanvas, glyph: Glyph): void =>
   runWithDisposal((track) => {
@@ -27,6 +32,19 @@ const drawGlyph = (canvas: SkCanvas, glyph: Glyph): void =>
     }
   });
 
+/** Holds at most one small picture for each glyph of the catalog, for the life of the process. */
+const glyphPictures = new Map<string, SkPicture>();
+
+/** The preview redraws every sticker on each slider step, so a glyph's paths are parsed only once. */
+const getGlyphPicture = (sticker: Sticker): SkPicture => {
+  const key = `${sticker.setId}/${sticker.glyphId}`;
+  const picture =
+    glyphPictures.get(key) ??
+    recordPicture(GLYPH_SIZE, (canvas) => drawGlyph(canvas, getGlyph(sticker)));
+  glyphPictures.set(key, picture);
+  return picture;
+};
+
 export const drawSticker = (
   canvas: SkCanvas,
   sticker: Sticker,
@@ -38,6 +56,6 @@ export const drawSticker = (
   canvas.rotate(sticker.rotation, 0, 0);
   canvas.scale(scale, scale);
   canvas.translate(-GLYPH_VIEWBOX_SIZE / 2, -GLYPH_VIEWBOX_SIZE / 2);
-  drawGlyph(canvas, getGlyph(sticker));
+  canvas.drawPicture(getGlyphPicture(sticker));
   canvas.restore();
 };

@@ -1,10 +1,14 @@
-import { ClipOp, type SkCanvas, Skia } from '@shopify/react-native-skia';
+import { type SkCanvas, Skia } from '@shopify/react-native-skia';
 
+import { runWithDisposal } from '@/helpers/disposal';
 import type { Rect } from '@/helpers/rect';
 import type { Design } from '@/models/design';
 import { resolveFrame } from '@/models/frame';
+import { LAYOUTS } from '@/models/layout';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
+import { clipRoundedRect } from './clipRoundedRect';
+import { createFilterPaints } from './createFilterPaints';
 import { drawCaption } from './drawCaption';
 import { drawFrame } from './drawFrame';
 import { drawPhoto } from './drawPhoto';
@@ -26,8 +30,28 @@ export interface StripScene {
   hiddenStickerIndex?: number | null;
 }
 
-const clipRoundedRect = (canvas: SkCanvas, rect: Rect, radius: number): void =>
-  canvas.clipRRect({ rect, rx: radius, ry: radius }, ClipOp.Intersect, true);
+const drawCells = (
+  canvas: SkCanvas,
+  { layoutId, filterId, radius }: Design,
+  cellRects: readonly Rect[],
+  { cellImages }: StripAssets,
+): void =>
+  runWithDisposal((track) => {
+    const size = LAYOUTS[layoutId].cell;
+    const paints = createFilterPaints(track, filterId, size);
+    cellRects.forEach((cellRect, index) => {
+      const image = cellImages[index];
+      canvas.save();
+      if (image) {
+        canvas.translate(cellRect.x, cellRect.y);
+        drawPhoto(canvas, { image, size, paints, radius });
+      } else {
+        clipRoundedRect(canvas, cellRect, radius);
+        canvas.drawColor(Skia.Color(EMPTY_CELL_COLOR));
+      }
+      canvas.restore();
+    });
+  });
 
 /**
  * Draws a strip with its top-left corner at the origin, in pixels at 1×. The preview, the export,
@@ -44,16 +68,7 @@ export const drawStrip = (
   canvas.save();
   clipRoundedRect(canvas, bounds, bleedRect ? 0 : design.radius);
   drawFrame(canvas, resolveFrame(design), geometry, bounds);
-
-  cellRects.forEach((cellRect, index) => {
-    const image = assets.cellImages[index];
-    canvas.save();
-    clipRoundedRect(canvas, cellRect, design.radius);
-    if (image) drawPhoto(canvas, image, cellRect, design.filterId);
-    else canvas.drawColor(Skia.Color(EMPTY_CELL_COLOR));
-    canvas.restore();
-  });
-
+  drawCells(canvas, design, cellRects, assets);
   drawCaption(canvas, { design, geometry, fonts: assets.fonts });
   design.stickers.forEach((sticker, index) => {
     if (index !== hiddenStickerIndex) drawSticker(canvas, sticker, geometry);

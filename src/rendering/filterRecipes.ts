@@ -10,7 +10,7 @@ export interface FilterRecipe {
    * From 0 to 1 for each channel. Both bend the tone curve and keep its ends, so no skin tone clips.
    * Together they form an S-curve, which adds contrast.
    */
-  lighten?: Rgb;
+  lighten: Rgb;
   darken?: Rgb;
   /** The colours, from 0 to 1, that black and white become. */
   blackPoint?: Rgb;

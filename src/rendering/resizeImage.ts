@@ -1,19 +1,43 @@
 import {
   CatmullRomCubicSampling,
+  FilterMode,
   MipmapMode,
+  Skia,
   type SkImage,
+  type SkPaint,
+  TileMode,
 } from '@shopify/react-native-skia';
 
-import { runWithDisposal } from '@/helpers/disposal';
+import { runWithDisposal, type Track } from '@/helpers/disposal';
 import type { Rect, Size } from '@/helpers/rect';
 import { scaleSize } from '@/helpers/scaleSize';
 
-import { createImagePaint } from './createPaint';
+import { createShaderPaint } from './createPaint';
 import { getImageRect } from './readPixels';
 import { renderImage } from './renderImage';
 
 /** Two steps cost about four times as much as one. Above this size, pixels are too small to show the gain. */
 const MAX_TWO_STEP_PIXEL_COUNT = 500_000;
+
+/** Maps `sourceRect` of `image` onto `size`. Unlike `drawImageRectOptions`, it honours mipmaps. */
+const createReductionPaint = (
+  track: Track,
+  image: SkImage,
+  sourceRect: Rect,
+  size: Size,
+): SkPaint => {
+  const matrix = track(Skia.Matrix())
+    .scale(size.width / sourceRect.width, size.height / sourceRect.height)
+    .translate(-sourceRect.x, -sourceRect.y);
+  const shader = image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.Nearest,
+    matrix,
+  );
+  return createShaderPaint(track, shader);
+};
 
 const resampleOnce = (image: SkImage, sourceRect: Rect, size: Size): SkImage =>
   runWithDisposal((track) =>
@@ -24,15 +48,7 @@ const resampleOnce = (image: SkImage, sourceRect: Rect, size: Size): SkImage =>
         const { B, C } = CatmullRomCubicSampling;
         canvas.drawImageRectCubic(image, sourceRect, targetRect, B, C);
       } else {
-        const mipmapMode = MipmapMode.Nearest;
-        canvas.drawPaint(
-          createImagePaint(track, {
-            image,
-            sourceRect,
-            targetRect,
-            mipmapMode,
-          }),
-        );
+        canvas.drawPaint(createReductionPaint(track, image, sourceRect, size));
       }
     }),
   );
