@@ -11,10 +11,10 @@ import {
 import { LowStorageSheet } from '@/components/camera/LowStorageSheet';
 import { ResumeSheet } from '@/components/camera/ResumeSheet';
 import { useImportPhotos } from '@/components/review/useImportPhotos';
+import { useSessionLifecycle } from '@/hooks/camera/useSessionLifecycle';
 import { useBackGuard } from '@/hooks/useBackGuard';
 import { useServices } from '@/hooks/useServices';
-import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
-import { isRetake } from '@/models/session';
+import { isRetake } from '@/models/camera/session';
 import { useCameraStore } from '@/stores/camera.store';
 import { endSession, useSessionStore } from '@/stores/session.store';
 

@@ -10,8 +10,8 @@ import { LoadingState } from '@/components/LoadingState';
 import { PrintComposer } from '@/components/print/PrintComposer';
 import { StripPicker } from '@/components/print/StripPicker';
 import { Screen } from '@/components/Screen';
+import { usePrintJob } from '@/hooks/print/usePrintJob';
 import { useBackGuard } from '@/hooks/useBackGuard';
-import { usePrintJob } from '@/hooks/usePrintJob';
 import { useLibraryStore } from '@/stores/library.store';
 
 export const PrintScreen = (): ReactElement => {

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import type { Edit } from '@/models/edit';
-import { EMPTY_HISTORY, type History } from '@/models/history';
+import type { Edit } from '@/models/editor/edit';
+import { EMPTY_HISTORY, type History } from '@/models/editor/history';
 
 type EditorTab = 'frame' | 'filter' | 'stickers' | 'caption' | 'layout';
 

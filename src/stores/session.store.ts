@@ -1,7 +1,10 @@
 import { create } from 'zustand';
 
-import type { Session } from '@/models/session';
-import { reduceSession, type SessionEvent } from '@/models/sessionMachine';
+import type { Session } from '@/models/camera/session';
+import {
+  reduceSession,
+  type SessionEvent,
+} from '@/models/camera/sessionMachine';
 
 interface SessionState {
   session: Session | null;

@@ -12,7 +12,7 @@ import {
   setDesign,
   setExportOptions,
   swapCells,
-} from '@/models/edit';
+} from '@/models/editor/edit';
 import { useDraftStore } from '@/stores/draft.store';
 import { openTool, useEditorStore } from '@/stores/editor.store';
 

@@ -1,5 +1,5 @@
-import { areEditsEqual, type EditChange, getEdit } from '@/models/edit';
-import { recordStep, redoStep, undoStep } from '@/models/history';
+import { areEditsEqual, type EditChange, getEdit } from '@/models/editor/edit';
+import { recordStep, redoStep, undoStep } from '@/models/editor/history';
 import type { Services } from '@/services/services';
 import { useDraftStore } from '@/stores/draft.store';
 import {

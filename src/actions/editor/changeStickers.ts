@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n/i18n';
-import { removeSticker, setDesign } from '@/models/edit';
+import { removeSticker, setDesign } from '@/models/editor/edit';
+import { createSticker } from '@/models/editor/stickerPlacement';
 import { MAX_STICKER_COUNT, type Sticker } from '@/models/sticker';
-import { createSticker } from '@/models/stickerPlacement';
 import type { Services } from '@/services/services';
 import { useDraftStore } from '@/stores/draft.store';
 import { deselectSticker, selectSticker } from '@/stores/editor.store';

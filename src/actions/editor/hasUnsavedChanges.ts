@@ -1,5 +1,5 @@
 import { createDraftFromStrip, type Draft } from '@/models/draft';
-import { areEditsEqual } from '@/models/edit';
+import { areEditsEqual } from '@/models/editor/edit';
 import type { Services } from '@/services/services';
 import { useSettingsStore } from '@/stores/settings.store';
 

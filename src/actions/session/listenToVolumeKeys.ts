@@ -5,7 +5,7 @@ import {
   getBaselineVolume,
   isBaselineEcho,
   isNewKeyPress,
-} from '@/models/volumeKey';
+} from '@/models/camera/volumeKey';
 import type { Services } from '@/services/services';
 import { useVolumeStore } from '@/stores/volume.store';
 

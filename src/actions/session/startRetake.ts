@@ -1,4 +1,4 @@
-import { createSession } from '@/models/session';
+import { createSession } from '@/models/camera/session';
 import { useDraftStore } from '@/stores/draft.store';
 import { useSessionStore } from '@/stores/session.store';
 import { useSettingsStore } from '@/stores/settings.store';

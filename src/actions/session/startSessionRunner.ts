@@ -1,4 +1,4 @@
-import { getNextTickMs, type Session } from '@/models/session';
+import { getNextTickMs, type Session } from '@/models/camera/session';
 import type { Services } from '@/services/services';
 import { getCameraController } from '@/stores/camera.store';
 import { dispatchSessionEvent, useSessionStore } from '@/stores/session.store';

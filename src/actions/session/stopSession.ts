@@ -1,6 +1,6 @@
 import { discardDraft } from '@/actions/draft';
 import { i18n } from '@/i18n/i18n';
-import { isRetake } from '@/models/session';
+import { isRetake } from '@/models/camera/session';
 import type { Services } from '@/services/services';
 import { useDraftStore } from '@/stores/draft.store';
 import {

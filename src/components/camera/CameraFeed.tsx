@@ -5,8 +5,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clamp } from '@/helpers/clamp';
 import type { Point, Rect } from '@/helpers/rect';
+import { useLighting } from '@/hooks/camera/useLighting';
 import { useAppStatus } from '@/hooks/useAppStatus';
-import { useLighting } from '@/hooks/useLighting';
 import { useServices } from '@/hooks/useServices';
 import {
   getCameraController,

@@ -7,8 +7,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useLighting } from '@/hooks/useLighting';
-import { useMaxBrightness } from '@/hooks/useMaxBrightness';
+import { useLighting } from '@/hooks/camera/useLighting';
+import { useMaxBrightness } from '@/hooks/camera/useMaxBrightness';
 import { useSessionStore } from '@/stores/session.store';
 import { colors } from '@/theme/tokens';
 

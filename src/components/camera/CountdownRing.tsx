@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { CountdownPhase } from '@/models/session';
+import type { CountdownPhase } from '@/models/camera/session';
 import { useSessionStore } from '@/stores/session.store';
 import { colors, fontFamilies } from '@/theme/tokens';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { updateSettings } from '@/actions/updateSettings';
 import { IconButton } from '@/components/IconButton';
-import { useLighting } from '@/hooks/useLighting';
+import { useLighting } from '@/hooks/camera/useLighting';
 import { useServices } from '@/hooks/useServices';
-import { getFlashModes, getNextFlashMode } from '@/models/lighting';
+import { getFlashModes, getNextFlashMode } from '@/models/camera/lighting';
 import { useCameraStore } from '@/stores/camera.store';
 import { showToast } from '@/stores/toast.store';
 

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Text, View } from 'react-native';
 
-import { getPoseId } from '@/models/poseIdea';
+import { getPoseId } from '@/models/camera/poseIdea';
 import { useDraftStore } from '@/stores/draft.store';
 import { useSessionStore } from '@/stores/session.store';
 import { useSettingsStore } from '@/stores/settings.store';

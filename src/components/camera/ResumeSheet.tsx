@@ -8,8 +8,8 @@ import { discardSession } from '@/actions/session/stopSession';
 import type { ButtonProps } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useServices } from '@/hooks/useServices';
+import { isRetake } from '@/models/camera/session';
 import type { Draft } from '@/models/draft';
-import { isRetake } from '@/models/session';
 import { useDraftStore } from '@/stores/draft.store';
 import { useSessionStore } from '@/stores/session.store';
 

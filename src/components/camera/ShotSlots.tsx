@@ -3,10 +3,13 @@ import { View } from 'react-native';
 
 import type { Size } from '@/helpers/rect';
 import { useElementSize } from '@/hooks/useElementSize';
+import {
+  computeBalancedRowWidth,
+  computeSlotSize,
+} from '@/models/camera/slotSize';
 import { DEFAULT_CROP } from '@/models/crop';
 import { getShotPath } from '@/models/draft';
 import { LAYOUTS } from '@/models/layout';
-import { computeBalancedRowWidth, computeSlotSize } from '@/models/slotSize';
 import { useDraftStore } from '@/stores/draft.store';
 import { useSessionStore } from '@/stores/session.store';
 

@@ -10,7 +10,7 @@ import { pressShutter } from '@/actions/session/startSession';
 import { Icon } from '@/components/Icon';
 import { PressableScale } from '@/components/PressableScale';
 import { useServices } from '@/hooks/useServices';
-import { getProgress, isTimerRunning } from '@/models/session';
+import { getProgress, isTimerRunning } from '@/models/camera/session';
 import { useCameraStore } from '@/stores/camera.store';
 import { useDraftStore } from '@/stores/draft.store';
 import { useSessionStore } from '@/stores/session.store';

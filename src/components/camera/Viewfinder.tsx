@@ -2,16 +2,16 @@ import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import { clamp } from '@/helpers/clamp';
+import { useLighting } from '@/hooks/camera/useLighting';
+import { useMaxBrightness } from '@/hooks/camera/useMaxBrightness';
+import { useViewfinderLayoutId } from '@/hooks/camera/useViewfinderLayoutId';
 import { useElementSize } from '@/hooks/useElementSize';
 import { useIsSideways } from '@/hooks/useIsSideways';
-import { useLighting } from '@/hooks/useLighting';
-import { useMaxBrightness } from '@/hooks/useMaxBrightness';
-import { useViewfinderLayoutId } from '@/hooks/useViewfinderLayoutId';
-import { LAYOUTS } from '@/models/layout';
 import {
   computeViewfinderGeometry,
   getPhotoProportions,
-} from '@/models/viewfinderGeometry';
+} from '@/models/camera/viewfinderGeometry';
+import { LAYOUTS } from '@/models/layout';
 import { useCameraStore } from '@/stores/camera.store';
 import { useSessionStore } from '@/stores/session.store';
 

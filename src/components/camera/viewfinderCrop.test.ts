@@ -2,15 +2,15 @@ import { createTestServices } from '@test/createTestServices';
 import { decodeImage } from '@test/images';
 import sharp from 'sharp';
 
+import {
+  computeViewfinderGeometry,
+  getPhotoProportions,
+} from '@/models/camera/viewfinderGeometry';
 import { DEFAULT_CROP } from '@/models/crop';
 import { createDraft } from '@/models/draft';
 import { LAYOUT_IDS, LAYOUTS } from '@/models/layout';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { computeStripGeometry } from '@/models/stripGeometry';
-import {
-  computeViewfinderGeometry,
-  getPhotoProportions,
-} from '@/models/viewfinderGeometry';
 import { exportStrip } from '@/rendering/exportStrip';
 
 const ORIENTATIONS = {

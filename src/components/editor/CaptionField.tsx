@@ -6,7 +6,7 @@ import { endMergedStep } from '@/actions/editor/changeEdit';
 import { countGraphemes, truncateGraphemes } from '@/helpers/graphemes';
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
 import { MAX_CAPTION_GRAPHEME_COUNT } from '@/models/caption';
-import { setCaption } from '@/models/edit';
+import { setCaption } from '@/models/editor/edit';
 import { colors } from '@/theme/tokens';
 
 import { AppText } from '../AppText';

@@ -8,7 +8,7 @@ import {
   CAPTION_MODES,
   CAPTION_POSITIONS,
 } from '@/models/caption';
-import { setCaption } from '@/models/edit';
+import { setCaption } from '@/models/editor/edit';
 
 import { Chip } from '../Chip';
 import { SegmentedControl } from '../SegmentedControl';

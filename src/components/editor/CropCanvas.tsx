@@ -15,11 +15,11 @@ import { useFilteredPhotoUri } from '@/hooks/editor/useFilteredPhotoUri';
 import { useTransformGesture } from '@/hooks/editor/useTransformGesture';
 import type { CellSource } from '@/models/cellSource';
 import { computeCropRect, type Crop, DEFAULT_CROP } from '@/models/crop';
-import { transformCrop } from '@/models/cropTransform';
 import type { Design } from '@/models/design';
-import { setCrop } from '@/models/edit';
+import { transformCrop } from '@/models/editor/cropTransform';
+import { setCrop } from '@/models/editor/edit';
+import { computeStripViewport } from '@/models/editor/stickerGeometry';
 import { LAYOUTS } from '@/models/layout';
-import { computeStripViewport } from '@/models/stickerGeometry';
 
 import { AppText } from '../AppText';
 import { CropMask } from './CropMask';

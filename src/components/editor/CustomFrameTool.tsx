@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { previewEdit } from '@/actions/editor/changeEdit';
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
-import { setCustomFrame, setCustomFrameColor } from '@/models/edit';
+import { setCustomFrame, setCustomFrameColor } from '@/models/editor/edit';
 import { type Frame, FRAME_STYLES } from '@/models/frame';
 
 import { Chip } from '../Chip';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
-import { getCompatibleLayoutIds, setDesign } from '@/models/edit';
+import { getCompatibleLayoutIds, setDesign } from '@/models/editor/edit';
 import type { LayoutId } from '@/models/layout';
 import { openTool } from '@/stores/editor.store';
 

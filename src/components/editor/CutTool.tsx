@@ -6,8 +6,8 @@ import type { Size } from '@/helpers/rect';
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
 import type { CellSource } from '@/models/cellSource';
 import { DEFAULT_CROP, MAX_CROP_ZOOM } from '@/models/crop';
-import { type CropDelta, transformCrop } from '@/models/cropTransform';
-import { type EditChange, setCrop } from '@/models/edit';
+import { type CropDelta, transformCrop } from '@/models/editor/cropTransform';
+import { type EditChange, setCrop } from '@/models/editor/edit';
 import { openTool } from '@/stores/editor.store';
 
 import { IconButton } from '../IconButton';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { previewEdit } from '@/actions/editor/changeEdit';
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
-import type { EditChange } from '@/models/edit';
+import type { EditChange } from '@/models/editor/edit';
 
 import { AppText } from '../AppText';
 import { Slider, type SliderProps } from '../Slider';

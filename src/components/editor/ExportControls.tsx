@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { scaleSize } from '@/helpers/scaleSize';
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
 import { EXPORT_SCALES, IMAGE_FORMATS } from '@/models/design';
-import { type Edit, setDesign, setExportOptions } from '@/models/edit';
+import { type Edit, setDesign, setExportOptions } from '@/models/editor/edit';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
 import { Row } from '../Row';

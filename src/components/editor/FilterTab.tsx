@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
-import { useFilterThumbnails } from '@/hooks/useFilterThumbnails';
+import { useFilterThumbnails } from '@/hooks/editor/useFilterThumbnails';
 import type { CellSource } from '@/models/cellSource';
-import { setDesign } from '@/models/edit';
+import { setDesign } from '@/models/editor/edit';
 import { FILTER_IDS, type FilterId } from '@/models/filter';
 
 import { Icon } from '../Icon';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
 import type { Design } from '@/models/design';
-import { setCustomFrame, setDesign } from '@/models/edit';
+import { setCustomFrame, setDesign } from '@/models/editor/edit';
 import { PRESET_FRAME_IDS, PRESET_FRAMES } from '@/models/frame';
 import { openTool } from '@/stores/editor.store';
 

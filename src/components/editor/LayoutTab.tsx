@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Edit } from '@/models/edit';
+import type { Edit } from '@/models/editor/edit';
 
 import { SegmentedControl } from '../SegmentedControl';
 import { CutControls } from './CutControls';

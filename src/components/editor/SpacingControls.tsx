@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type Design, MAX_SPACING } from '@/models/design';
-import { setDesign } from '@/models/edit';
+import { setDesign } from '@/models/editor/edit';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
 import { EditSlider } from './EditSlider';

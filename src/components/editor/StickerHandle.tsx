@@ -4,13 +4,13 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 
-import type { Sticker } from '@/models/sticker';
 import {
   getHandleCenter,
   type StickerHandleName,
   type StripViewport,
   TOUCH_TARGET_SIZE,
-} from '@/models/stickerGeometry';
+} from '@/models/editor/stickerGeometry';
+import type { Sticker } from '@/models/sticker';
 
 interface Props {
   name: StickerHandleName;

@@ -5,12 +5,12 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 
-import { type Sticker, STICKER_SIZE_PX } from '@/models/sticker';
 import {
   getStickerCenter,
   getStickerOutlineSize,
   type StripViewport,
-} from '@/models/stickerGeometry';
+} from '@/models/editor/stickerGeometry';
+import { type Sticker, STICKER_SIZE_PX } from '@/models/sticker';
 import type { GlyphReference } from '@/models/stickers/catalog';
 import { colors } from '@/theme/tokens';
 

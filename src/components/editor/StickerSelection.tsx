@@ -7,8 +7,8 @@ import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import { deleteSticker } from '@/actions/editor/changeStickers';
 import type { StickerDrag } from '@/hooks/editor/useStickerGestures';
 import { useServices } from '@/hooks/useServices';
+import type { StripViewport } from '@/models/editor/stickerGeometry';
 import type { Sticker } from '@/models/sticker';
-import type { StripViewport } from '@/models/stickerGeometry';
 
 import { Icon, type IconName } from '../Icon';
 import { PressableScale } from '../PressableScale';

@@ -6,9 +6,12 @@ import { deleteSticker } from '@/actions/editor/changeStickers';
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
 import { useServices } from '@/hooks/useServices';
 import type { Design } from '@/models/design';
-import { replaceSticker } from '@/models/edit';
+import { replaceSticker } from '@/models/editor/edit';
+import {
+  type StickerDelta,
+  transformSticker,
+} from '@/models/editor/stickerTransform';
 import type { Sticker } from '@/models/sticker';
-import { type StickerDelta, transformSticker } from '@/models/stickerTransform';
 import { computeStripGeometry } from '@/models/stripGeometry';
 import { selectSticker } from '@/stores/editor.store';
 

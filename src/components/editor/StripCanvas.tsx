@@ -6,7 +6,7 @@ import type { Size } from '@/helpers/rect';
 import { useStickerGestures } from '@/hooks/editor/useStickerGestures';
 import type { CellSource } from '@/models/cellSource';
 import type { Design } from '@/models/design';
-import { computeStripViewport } from '@/models/stickerGeometry';
+import { computeStripViewport } from '@/models/editor/stickerGeometry';
 import { computeStripGeometry } from '@/models/stripGeometry';
 import { useEditorStore } from '@/stores/editor.store';
 

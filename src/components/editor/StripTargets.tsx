@@ -7,7 +7,7 @@ import {
   getStickerCenter,
   getStickerTargetSize,
   type StripViewport,
-} from '@/models/stickerGeometry';
+} from '@/models/editor/stickerGeometry';
 import { computeStripGeometry } from '@/models/stripGeometry';
 import {
   deselectSticker,

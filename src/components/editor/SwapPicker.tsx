@@ -6,7 +6,7 @@ import type { Size } from '@/helpers/rect';
 import { scaleSize } from '@/helpers/scaleSize';
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
 import type { CellSource } from '@/models/cellSource';
-import { swapCells } from '@/models/edit';
+import { swapCells } from '@/models/editor/edit';
 import { closeTool } from '@/stores/editor.store';
 import { showToast } from '@/stores/toast.store';
 

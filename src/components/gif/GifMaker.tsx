@@ -8,7 +8,7 @@ import { Header } from '@/components/Header';
 import { SliderRow } from '@/components/SliderRow';
 import { SplitLayout } from '@/components/SplitLayout';
 import { SwitchRow } from '@/components/SwitchRow';
-import { useGifPreviewFrames } from '@/hooks/useGifPreviewFrames';
+import { useGifPreviewFrames } from '@/hooks/gif/useGifPreviewFrames';
 import { useServices } from '@/hooks/useServices';
 import {
   DEFAULT_GIF_PLAYBACK,

@@ -7,8 +7,8 @@ import { Icon } from '@/components/Icon';
 import { LoadingState } from '@/components/LoadingState';
 import { PressableScale } from '@/components/PressableScale';
 import { computeContainedRect } from '@/helpers/rect';
+import { useGifPlayer } from '@/hooks/gif/useGifPlayer';
 import { useElementSize } from '@/hooks/useElementSize';
-import { useGifPlayer } from '@/hooks/useGifPlayer';
 import type { GifPlayback } from '@/models/gif';
 import { getCutCount, type LayoutId, LAYOUTS } from '@/models/layout';
 

@@ -10,7 +10,7 @@ import { Row } from '@/components/Row';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SplitLayout } from '@/components/SplitLayout';
 import { SwitchRow } from '@/components/SwitchRow';
-import type { PrintJob } from '@/hooks/usePrintJob';
+import type { PrintJob } from '@/hooks/print/usePrintJob';
 import { useServices } from '@/hooks/useServices';
 import { TILE_COUNTS } from '@/models/printSheet';
 

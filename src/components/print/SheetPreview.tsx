@@ -6,7 +6,7 @@ import { ActivityIndicator, View, type ViewStyle } from 'react-native';
 
 import { computeContainedRect, type Rect, type Size } from '@/helpers/rect';
 import { scaleSize } from '@/helpers/scaleSize';
-import { usePrintPreview } from '@/hooks/usePrintPreview';
+import { usePrintPreview } from '@/hooks/print/usePrintPreview';
 import { SHEET_SIZE } from '@/models/printSheet';
 import { colors } from '@/theme/tokens';
 

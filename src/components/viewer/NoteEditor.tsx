@@ -5,7 +5,7 @@ import { TextInput, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { countGraphemes } from '@/helpers/graphemes';
-import { useNoteDraft } from '@/hooks/useNoteDraft';
+import { useNoteDraft } from '@/hooks/viewer/useNoteDraft';
 import { MAX_NOTE_GRAPHEME_COUNT } from '@/models/strip';
 import { useNoteStore } from '@/stores/note.store';
 import { colors } from '@/theme/tokens';

@@ -11,7 +11,7 @@ import type { FileExport } from '@/components/export/useFileExport';
 import { LoadingState } from '@/components/LoadingState';
 import { useIsSideways } from '@/hooks/useIsSideways';
 import { useServices } from '@/hooks/useServices';
-import { useStoryImage } from '@/hooks/useStoryImage';
+import { useStoryImage } from '@/hooks/viewer/useStoryImage';
 
 const MAX_PREVIEW_HEIGHT = 480;
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsSideways } from '@/hooks/useIsSideways';
-import { useViewerPages } from '@/hooks/useViewerPages';
+import { useViewerPages } from '@/hooks/viewer/useViewerPages';
 
 import { PageButtons } from './PageButtons';
 import { StripPager } from './StripPager';

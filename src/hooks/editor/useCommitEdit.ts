@@ -1,5 +1,5 @@
 import { commitEdit } from '@/actions/editor/changeEdit';
-import type { EditChange } from '@/models/edit';
+import type { EditChange } from '@/models/editor/edit';
 
 import { useServices } from '../useServices';
 

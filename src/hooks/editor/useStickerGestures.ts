@@ -7,14 +7,17 @@ import {
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { replaceSticker } from '@/models/edit';
-import type { Sticker } from '@/models/sticker';
+import { replaceSticker } from '@/models/editor/edit';
 import {
   computeResizeDelta,
   findStickerIndexAt,
   type StripViewport,
-} from '@/models/stickerGeometry';
-import { convertToDegrees, transformSticker } from '@/models/stickerTransform';
+} from '@/models/editor/stickerGeometry';
+import {
+  convertToDegrees,
+  transformSticker,
+} from '@/models/editor/stickerTransform';
+import type { Sticker } from '@/models/sticker';
 import { selectSticker } from '@/stores/editor.store';
 
 import { useCommitEdit } from './useCommitEdit';

@@ -1,7 +1,7 @@
 import { buildDesign } from '@test/stripScene';
 
-import { LAYOUT_IDS } from './layout';
-import { MAX_STICKER_COUNT, stickerSchema } from './sticker';
+import { LAYOUT_IDS } from '../layout';
+import { MAX_STICKER_COUNT, stickerSchema } from '../sticker';
 import { createSticker } from './stickerPlacement';
 
 const addStickers = (layoutId, stickerCount) => {

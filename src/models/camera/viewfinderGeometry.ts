@@ -1,6 +1,6 @@
 import { computeContainedRect, type Rect, type Size } from '@/helpers/rect';
 
-import { computeCropRect, DEFAULT_CROP } from './crop';
+import { computeCropRect, DEFAULT_CROP } from '../crop';
 
 /** Lengths are points, and both rectangles are relative to the viewfinder. */
 export interface ViewfinderGeometry {

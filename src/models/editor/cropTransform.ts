@@ -1,7 +1,7 @@
 import { clamp } from '@/helpers/clamp';
 import type { Size } from '@/helpers/rect';
 
-import { computeCropRect, type Crop, MAX_CROP_ZOOM } from './crop';
+import { computeCropRect, type Crop, MAX_CROP_ZOOM } from '../crop';
 
 /** A movement of the photo behind its cell. */
 export interface CropDelta {

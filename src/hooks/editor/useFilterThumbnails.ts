@@ -6,7 +6,7 @@ import {
   renderFilterThumbnails,
 } from '@/rendering/renderFilterThumbnails';
 
-import { useServices } from './useServices';
+import { useServices } from '../useServices';
 
 interface FilterThumbnails {
   /** Null until the first set is ready. A set stays until the next one replaces it. */

@@ -1,4 +1,4 @@
-import type { Draft } from './draft';
+import type { Draft } from '../draft';
 
 /** Neighbours differ in mood, because a session takes consecutive ids. */
 // prettier-ignore

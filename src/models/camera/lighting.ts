@@ -1,4 +1,4 @@
-import { FLASH_MODES, type Settings } from './settings';
+import { FLASH_MODES, type Settings } from '../settings';
 
 type FlashMode = Settings['flash'];
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { cropSchema, DEFAULT_CROP } from './crop';
+import { cropSchema, DEFAULT_CROP } from '../crop';
 import { transformCrop } from './cropTransform';
 
 const PHOTO = { width: 2000, height: 1000 };

@@ -5,7 +5,7 @@ import { countGraphemes, truncateGraphemes } from '@/helpers/graphemes';
 import { MAX_NOTE_GRAPHEME_COUNT } from '@/models/strip';
 import { setUnsavedNote } from '@/stores/note.store';
 
-import { useServices } from './useServices';
+import { useServices } from '../useServices';
 
 const AUTOSAVE_DELAY_MS = 800;
 

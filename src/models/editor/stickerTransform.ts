@@ -1,6 +1,6 @@
 import { clamp } from '@/helpers/clamp';
 
-import { type Sticker, STICKER_SCALE_RANGE } from './sticker';
+import { type Sticker, STICKER_SCALE_RANGE } from '../sticker';
 
 /** A change relative to a sticker's current transform. */
 export interface StickerDelta {

@@ -4,7 +4,7 @@ import { listenToVolumeKeys } from '@/actions/session/listenToVolumeKeys';
 import { i18n } from '@/i18n/i18n';
 import { showToast } from '@/stores/toast.store';
 
-import { useServices } from './useServices';
+import { useServices } from '../useServices';
 
 /** While `isEnabled`, a volume key calls `onPress` instead of changing the volume. */
 export const useVolumeKey = (isEnabled: boolean, onPress: () => void): void => {

@@ -4,7 +4,7 @@ import { createStoryFile } from '@/actions/createStoryFile';
 import { deleteTemporaryFile } from '@/actions/deleteTemporaryFile';
 import type { ExportFile } from '@/models/exportFileName';
 
-import { useServices } from './useServices';
+import { useServices } from '../useServices';
 
 /** Rendering blocks the JavaScript thread, so it waits until the sheet has slid in. */
 const RENDER_DELAY_MS = 300;

@@ -7,7 +7,7 @@ import type { PrintTile } from '@/models/printTile';
 import type { Strip } from '@/models/strip';
 import { encodeDataUri } from '@/rendering/encodeDataUri';
 
-import { useServices } from './useServices';
+import { useServices } from '../useServices';
 
 /** 720 × 1080 pixels for a sheet, about its size on a phone's screen. */
 const PREVIEW_RESOLUTION = 0.6;

@@ -6,7 +6,7 @@ import {
   type Size,
 } from '@/helpers/rect';
 
-import { type Sticker, STICKER_SIZE_PX } from './sticker';
+import { type Sticker, STICKER_SIZE_PX } from '../sticker';
 import { convertToDegrees, type StickerDelta } from './stickerTransform';
 
 /** Where the Editor's canvas shows the strip. Lengths are points, from the canvas's top left. */

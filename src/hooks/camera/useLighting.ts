@@ -1,4 +1,4 @@
-import { type Lighting, resolveLighting } from '@/models/lighting';
+import { type Lighting, resolveLighting } from '@/models/camera/lighting';
 import { useCameraStore } from '@/stores/camera.store';
 import { useSettingsStore } from '@/stores/settings.store';
 

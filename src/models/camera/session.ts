@@ -1,6 +1,6 @@
 import { createId } from '@/helpers/createId';
 
-import type { Settings } from './settings';
+import type { Settings } from '../settings';
 
 export type PauseReason =
   'stopped' | 'interrupted' | 'captureFailed' | 'storageFull';

@@ -4,8 +4,8 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { FILTER_IDS } from '@/models/filter';
 
+import { ServicesContext } from '../useServices';
 import { useFilterThumbnails } from './useFilterThumbnails';
-import { ServicesContext } from './useServices';
 
 const loadThumbnails = async ({ services, sources }) => {
   const wrapper = ({ children }) => (

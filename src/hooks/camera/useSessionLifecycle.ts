@@ -9,8 +9,8 @@ import {
   useSessionStore,
 } from '@/stores/session.store';
 
-import { useAppStatus } from './useAppStatus';
-import { useServices } from './useServices';
+import { useAppStatus } from '../useAppStatus';
+import { useServices } from '../useServices';
 
 /** Long enough for the last cut to reach its slot. */
 const REVIEW_DELAY_MS = 500;

@@ -1,4 +1,4 @@
-import { LAYOUT_IDS, LAYOUTS } from './layout';
+import { LAYOUT_IDS, LAYOUTS } from '../layout';
 import { computeBalancedRowWidth, computeSlotSize } from './slotSize';
 
 const SMALL_PANEL = { width: 288, height: 68 };

@@ -8,7 +8,7 @@ import type { Strip } from '@/models/strip';
 import { encodeDataUri } from '@/rendering/encodeDataUri';
 import { loadFilteredImage } from '@/rendering/loadFilteredImage';
 
-import { useServices } from './useServices';
+import { useServices } from '../useServices';
 
 interface GifPreviewFrames {
   /** In cut order. The list grows as cuts load, and a new filter replaces its entries one by one. */

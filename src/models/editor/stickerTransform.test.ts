@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { stickerSchema } from './sticker';
+import { stickerSchema } from '../sticker';
 import { transformSticker } from './stickerTransform';
 
 const STICKER = {

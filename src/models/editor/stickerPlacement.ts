@@ -1,9 +1,9 @@
 import type { Point, Rect } from '@/helpers/rect';
 
-import type { Design } from './design';
-import { MAX_STICKER_COUNT, type Sticker } from './sticker';
+import type { Design } from '../design';
+import { MAX_STICKER_COUNT, type Sticker } from '../sticker';
+import { computeStripGeometry } from '../stripGeometry';
 import { getStickerCenter } from './stickerGeometry';
-import { computeStripGeometry } from './stripGeometry';
 
 const INITIAL_SCALE = 1.4;
 

@@ -1,10 +1,10 @@
-import type { Caption } from './caption';
-import type { Crop } from './crop';
-import type { Design, ExportOptions } from './design';
-import type { Draft } from './draft';
-import { DEFAULT_CUSTOM_FRAME, type Frame, resolveFrame } from './frame';
-import { getCutCount, LAYOUT_IDS, type LayoutId } from './layout';
-import type { Sticker } from './sticker';
+import type { Caption } from '../caption';
+import type { Crop } from '../crop';
+import type { Design, ExportOptions } from '../design';
+import type { Draft } from '../draft';
+import { DEFAULT_CUSTOM_FRAME, type Frame, resolveFrame } from '../frame';
+import { getCutCount, LAYOUT_IDS, type LayoutId } from '../layout';
+import type { Sticker } from '../sticker';
 
 /** The part of a draft that the Editor changes, and that undo restores. */
 export type Edit = Pick<Draft, 'design' | 'cells' | 'exportOptions'>;
