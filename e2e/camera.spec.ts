@@ -180,10 +180,10 @@ for (const [cameraFacing, mirrorFront, expectedSide] of [
 }
 
 for (const [orientation, viewport] of Object.entries({
-  upright: { width: 390, height: 844 },
-  sideways: { width: 844, height: 390 },
+  portrait: { width: 390, height: 844 },
+  landscape: { width: 844, height: 390 },
 })) {
-  test(`${orientation}, the outline of every layout marks the crop of the stored photo`, async ({
+  test(`in ${orientation}, the outline of every layout marks the crop of the stored photo`, async ({
     page,
     app,
   }) => {

@@ -6,7 +6,7 @@ import {
   drawGroup,
   drawHeart,
   drawLine,
-  INK,
+  LINE_COLOR,
 } from './shapes';
 
 const MOUTH_COLOR = '#7A2436';
@@ -15,16 +15,16 @@ const TONGUE_COLOR = '#FF8591';
 /** Each is the eye on the picture's right; the other is its reflection. */
 const EYES = {
   open:
-    `<ellipse rx="17" ry="21" fill="${INK}"/>` +
+    `<ellipse rx="17" ry="21" fill="${LINE_COLOR}"/>` +
     drawFill('M-11 9Q0 15 11 9Q8 18 0 18Q-8 18-11 9Z', '#94604F') +
-    drawLine('M-17-9Q-2-27 18-12L27-17', INK, 6),
+    drawLine('M-17-9Q-2-27 18-12L27-17', LINE_COLOR, 6),
   wide:
     `<ellipse rx="23" ry="26" fill="#FFF"/>` +
-    `<ellipse cx="-2" rx="17" ry="20" fill="${INK}"/>` +
-    drawLine('M-23-4C-22-32 20-32 23-8L31-14', INK, 5.5),
-  happy: drawLine('M-21 8Q0-20 21 6L28 3', INK, 7.5),
-  closed: drawLine('M-21 0Q0 19 22-1M15 6L22 14M3 10L5 19', INK, 6),
-  squeezed: drawLine('M19-14L-16 2L20 13', INK, 7.5),
+    `<ellipse cx="-2" rx="17" ry="20" fill="${LINE_COLOR}"/>` +
+    drawLine('M-23-4C-22-32 20-32 23-8L31-14', LINE_COLOR, 5.5),
+  happy: drawLine('M-21 8Q0-20 21 6L28 3', LINE_COLOR, 7.5),
+  closed: drawLine('M-21 0Q0 19 22-1M15 6L22 14M3 10L5 19', LINE_COLOR, 6),
+  squeezed: drawLine('M19-14L-16 2L20 13', LINE_COLOR, 7.5),
   heart: drawGroup({ scale: 0.58, angle: 8 }, drawHeart('#F43F66')),
 };
 

@@ -9,7 +9,7 @@ import {
   drawPair,
   drawRepeated,
   HEART_PATH,
-  INK,
+  LINE_COLOR,
   SPARKLE_PATH,
   STAR_PATH,
 } from './shapes';
@@ -23,7 +23,7 @@ const drawGlasses = (lensPath: string, frameColor: string): string =>
   drawPair(
     drawGroup(
       { x: 58, y: 16 },
-      drawFill(lensPath, INK),
+      drawFill(lensPath, LINE_COLOR),
       drawLine(lensPath, frameColor, 10),
       drawLine('M-22 2L-8-14M-8 8L2-3', '#FFF', 5, 0.55),
     ),
@@ -59,7 +59,7 @@ export const drawCatCostume = (color: string): string =>
       drawFill('M-50 10Q-36-62 0-88Q36-62 50 10Q0-6-50 10Z', color),
       drawFill('M-26 0Q-18-42 0-58Q18-42 26 0Q0-6-26 0Z', '#FF9DB4'),
     ),
-    drawLine('M76 50L116 42M78 64L116 68', INK, 4),
+    drawLine('M76 50L116 42M78 64L116 68', LINE_COLOR, 4),
   ) + drawFill('M-13 40Q0 34 13 40Q8 56 0 56T-13 40Z', '#F0627A');
 
 export const CROWN = drawGroup(
@@ -75,7 +75,7 @@ export const MOUSTACHE = drawGroup(
   { y: 62 },
   drawLine('M-58 10L-128 130', '#B9742A', 7),
   drawPair(
-    drawFill('M0-6C26-30 44 12 70 2Q82-4 80-18C104 22 40 42 0 12Z', INK),
+    drawFill('M0-6C26-30 44 12 70 2Q82-4 80-18C104 22 40 42 0 12Z', LINE_COLOR),
   ),
 );
 

@@ -1,6 +1,6 @@
 /** Every function in this directory returns SVG markup. The origin is the centre of the picture. */
 
-export const INK = '#33202A';
+export const LINE_COLOR = '#33202A';
 
 export const drawFill = (path: string, color: string, opacity = 1): string =>
   `<path d="${path}" fill="${color}" opacity="${opacity}"/>`;

@@ -1,7 +1,7 @@
 import { createTestServices } from '@test/createTestServices';
 import { seedStrip } from '@test/seedStrips';
 
-import { getStorageUsage, isStorageFull } from './storageUsage';
+import { getStorageUsage, isStorageLow } from './storageUsage';
 
 describe('getStorageUsage', () => {
   it('sums strips with their thumbnails, and cuts', async () => {
@@ -17,7 +17,7 @@ describe('getStorageUsage', () => {
   });
 });
 
-describe('isStorageFull', () => {
+describe('isStorageLow', () => {
   it.each([
     [99_999_999, true],
     [100_000_000, false],
@@ -28,6 +28,6 @@ describe('isStorageFull', () => {
       .spyOn(services.files, 'getFreeByteCount')
       .mockResolvedValue(freeByteCount);
 
-    expect(await isStorageFull(services)).toBe(expected);
+    expect(await isStorageLow(services)).toBe(expected);
   });
 });

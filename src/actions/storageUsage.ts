@@ -46,5 +46,5 @@ export const getStorageUsage = (services: Services): Promise<StorageUsage> =>
   });
 
 /** Returns whether less than 100 MB is free. Never rejects. */
-export const isStorageFull = async (services: Services): Promise<boolean> =>
+export const isStorageLow = async (services: Services): Promise<boolean> =>
   ((await getFreeByteCount(services)) ?? Infinity) < LOW_STORAGE_BYTE_COUNT;

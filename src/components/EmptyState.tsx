@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import { AppText } from './AppText';
 import type { ButtonProps } from './Button';
@@ -27,11 +27,11 @@ export const EmptyState = ({
   children,
 }: Props): ReactElement => {
   const insets = useSafeAreaInsets();
-  const isSideways = useIsSideways();
+  const isLandscape = useIsLandscape();
   return (
     <ScrollView contentContainerClassName="grow justify-center">
       <View
-        className={`items-center justify-center px-6 pt-2 ${isSideways ? 'flex-row gap-12' : 'flex-col gap-6'}`}
+        className={`items-center justify-center px-6 pt-2 ${isLandscape ? 'flex-row gap-12' : 'flex-col gap-6'}`}
         style={{ paddingBottom: insets.bottom + 24 }}
       >
         {typeof illustration === 'string' ? (

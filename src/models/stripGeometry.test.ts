@@ -14,7 +14,7 @@ import {
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 300 };
 const NO_CAPTION = { mode: 'none' };
 
-const designArbitrary = (overrides) =>
+const createDesignArbitrary = (overrides) =>
   fc
     .record({
       layoutId: fc.constantFrom(...LAYOUT_IDS),
@@ -68,7 +68,7 @@ describe('computeStripGeometry', () => {
   });
 
   it('adds up cells, gaps and margins when there is no caption or watermark', () => {
-    const plainDesigns = designArbitrary({
+    const plainDesigns = createDesignArbitrary({
       frameId: 'white',
       caption: NO_CAPTION,
       watermark: false,
@@ -108,7 +108,7 @@ describe('computeStripGeometry', () => {
 
   it('keeps the cells and the caption text inside the strip and apart', () => {
     fc.assert(
-      fc.property(designArbitrary(), (design) => {
+      fc.property(createDesignArbitrary(), (design) => {
         const geometry = computeStripGeometry(design);
         const textRect = computeCaptionTextRect(design, geometry);
         const rects = [...geometry.cellRects, textRect].filter(Boolean);
@@ -124,7 +124,7 @@ describe('computeStripGeometry', () => {
 describe('computePerforationRects', () => {
   it('keeps the holes inside the strip and clear of the cells and the caption text', () => {
     fc.assert(
-      fc.property(designArbitrary({ frameId: 'film' }), (design) => {
+      fc.property(createDesignArbitrary({ frameId: 'film' }), (design) => {
         const geometry = computeStripGeometry(design);
         const holes = computePerforationRects(geometry, {
           x: 0,

@@ -10,12 +10,12 @@ import type { Rect } from '@/helpers/rect';
 import { getCaptionText } from '@/models/caption';
 import type { Design } from '@/models/design';
 import { resolveFrame } from '@/models/frame';
-import { chooseInkColor } from '@/models/inkColor';
 import { LAYOUTS } from '@/models/layout';
 import {
   computeCaptionTextRect,
   type StripGeometry,
 } from '@/models/stripGeometry';
+import { chooseTextColor } from '@/models/textColor';
 
 import { type CaptionFonts, WATERMARK_FAMILY } from './captionFonts';
 import { fitParagraph } from './fitParagraph';
@@ -48,11 +48,11 @@ const createParagraphs = (
   track: Track,
   { design, fonts }: CaptionOptions,
   textRect: Rect,
-  inkColor: string,
+  textColor: string,
 ): SkParagraph[] => {
   const { provider } = fonts;
   const { captionHeight } = LAYOUTS[design.layoutId];
-  const color = Skia.Color(inkColor);
+  const color = Skia.Color(textColor);
   const box = { width: textRect.width, height: textRect.height };
   const paragraphs: SkParagraph[] = [];
 
@@ -92,11 +92,11 @@ export const drawCaption = (canvas: SkCanvas, options: CaptionOptions): void =>
     if (!textRect) return;
 
     const centerY = textRect.y + textRect.height / 2;
-    const inkColor = chooseInkColor(
+    const textColor = chooseTextColor(
       resolveFrame(design),
       centerY / geometry.height,
     );
-    const paragraphs = createParagraphs(track, options, textRect, inkColor);
+    const paragraphs = createParagraphs(track, options, textRect, textColor);
     const totalHeight = paragraphs.reduce(
       (sum, paragraph) => sum + paragraph.getHeight() + WATERMARK_GAP,
       -WATERMARK_GAP,

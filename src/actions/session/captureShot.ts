@@ -1,8 +1,8 @@
 import { recordCutTaken } from '@/actions/recordStats';
-import { isStorageFull } from '@/actions/storageUsage';
+import { isStorageLow } from '@/actions/storageUsage';
 import { createId } from '@/helpers/createId';
 import { runBestEffort } from '@/helpers/runBestEffort';
-import { waitForTimeout } from '@/helpers/waitForTimeout';
+import { waitForDelayOrAbort } from '@/helpers/waitForDelayOrAbort';
 import { resolveLighting } from '@/models/camera/lighting';
 import { isRetake, type Session } from '@/models/camera/session';
 import { getDraftDirectory, getShotPath } from '@/models/draft';
@@ -33,7 +33,7 @@ const takePhoto = async (
   const lighting = resolveLighting(flash, controller.capabilities);
 
   if (lighting.usesScreenFlash) {
-    await waitForTimeout(SCREEN_FLASH_WARM_UP_MS, signal);
+    await waitForDelayOrAbort(SCREEN_FLASH_WARM_UP_MS, signal);
     if (signal.aborted) throw new Error('The capture was aborted');
   }
   return controller.capturePhoto({
@@ -51,7 +51,7 @@ const awaitCapture = (
   const timeoutController = new AbortController();
   return Promise.race([
     capture.catch(() => null),
-    waitForTimeout(CAPTURE_TIMEOUT_MS, timeoutController.signal).then(
+    waitForDelayOrAbort(CAPTURE_TIMEOUT_MS, timeoutController.signal).then(
       () => null,
     ),
   ]).finally(() => timeoutController.abort());
@@ -110,7 +110,7 @@ export const captureShot = async (
   }
 
   void deleteAbandonedOutput(services, capture, draft.id, outputPath);
-  const reason = (await isStorageFull(services))
+  const reason = (await isStorageLow(services))
     ? 'storageFull'
     : 'captureFailed';
   if (!isAbandoned())

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { waitForTimeout } from '@/helpers/waitForTimeout';
+import { waitForDelayOrAbort } from '@/helpers/waitForDelayOrAbort';
 import {
   getBaselineVolume,
   isBaselineEcho,
@@ -10,7 +10,7 @@ import type { Services } from '@/services/services';
 import { useVolumeStore } from '@/stores/volume.store';
 
 /** The system applies a new volume asynchronously. */
-const VOLUME_SETTLE_MS = 300;
+const VOLUME_UPDATE_DELAY_MS = 300;
 
 // A listener that started before the previous one had restored the volume would take the baseline for the user's own.
 const listenerMutex = new Mutex();
@@ -24,7 +24,7 @@ const applyBaselineVolume = async (
   const baselineVolume = getBaselineVolume(originalVolume);
   if (baselineVolume === originalVolume) return baselineVolume;
   await volume.setVolume(baselineVolume);
-  await waitForTimeout(VOLUME_SETTLE_MS, signal);
+  await waitForDelayOrAbort(VOLUME_UPDATE_DELAY_MS, signal);
   return volume.getVolume();
 };
 

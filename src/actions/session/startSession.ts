@@ -1,5 +1,5 @@
 import { startDraft } from '@/actions/draft';
-import { getFreeByteCount, isStorageFull } from '@/actions/storageUsage';
+import { getFreeByteCount, isStorageLow } from '@/actions/storageUsage';
 import { runBestEffort } from '@/helpers/runBestEffort';
 import { i18n } from '@/i18n/i18n';
 import { createSession } from '@/models/camera/session';
@@ -49,10 +49,12 @@ const startSession = async (
     openSession(draft);
     dispatchPress(pressMs);
   } else {
-    const isFull = await isStorageFull(services);
+    const isLowOnStorage = await isStorageLow(services);
     showToast(
       'error',
-      i18n.t(isFull ? 'session.startStorageFull' : 'session.startFailed'),
+      i18n.t(
+        isLowOnStorage ? 'session.startStorageFull' : 'session.startFailed',
+      ),
     );
   }
 };
@@ -76,7 +78,7 @@ export const pressShutter = async (services: Services): Promise<void> => {
     return;
   }
   await runStartOnce(async () => {
-    if (await isStorageFull(services)) {
+    if (await isStorageLow(services)) {
       const freeByteCount = (await getFreeByteCount(services)) ?? 0;
       useSessionStore.setState({ lowStorageWarning: { freeByteCount } });
     } else {

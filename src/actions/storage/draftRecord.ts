@@ -48,13 +48,13 @@ export const writeDraftRecord = (
 export const deleteDraftRecord = (services: Services): Promise<void> =>
   deleteJsonFile(services, DRAFT_RECORD_PATH);
 
-/** Deletes the shots of every draft but `keptDraft`. */
+/** Deletes the shots of every draft but `retainedDraft`. */
 export const deleteOtherDrafts = (
   services: Services,
-  keptDraft: Draft | null,
+  retainedDraft: Draft | null,
 ): Promise<void> =>
   deleteOtherChildren(
     services,
     DRAFTS_DIRECTORY,
-    keptDraft ? [keptDraft.id] : [],
+    retainedDraft ? [retainedDraft.id] : [],
   );

@@ -24,7 +24,7 @@ const getMarkersDirectory = (libraryId: number): string =>
  * Ends an overwrite in favour of `strip`, the version that now reads back. Both copies of the record
  * name its images before the others are deleted, and none is deleted if `strip` is incomplete.
  */
-const keepStripVersion = async (
+const finalizeStripVersion = async (
   services: Services,
   libraryId: number,
   strip: Strip,
@@ -49,7 +49,7 @@ export const cleanUpOverwrites = async (
   const markersDirectory = getMarkersDirectory(libraryId);
   for (const stripId of await services.files.listDirectory(markersDirectory)) {
     const strip = await findStrip(services, libraryId, stripId);
-    if (strip) await keepStripVersion(services, libraryId, strip);
+    if (strip) await finalizeStripVersion(services, libraryId, strip);
     await services.files.delete(`${markersDirectory}/${stripId}`);
   }
 };

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLibraryStore } from '@/stores/library.store';
 
 import { ThumbnailFan } from './ThumbnailFan';
@@ -13,12 +13,12 @@ import { ThumbnailFan } from './ThumbnailFan';
 export const LibraryOverview = (): ReactElement => {
   const { t } = useTranslation();
   const summaries = useLibraryStore((state) => state.summaries);
-  const isSideways = useIsSideways();
+  const isLandscape = useIsLandscape();
   const isEmpty = summaries.length === 0;
-  const alignmentClass = isSideways ? 'text-left' : 'text-center';
+  const alignmentClass = isLandscape ? 'text-left' : 'text-center';
   return (
     <View
-      className={`items-center justify-center ${isSideways ? 'flex-row gap-8' : 'flex-col gap-4'}`}
+      className={`items-center justify-center ${isLandscape ? 'flex-row gap-8' : 'flex-col gap-4'}`}
     >
       {isEmpty ? (
         <View className="size-24 items-center justify-center rounded-full bg-control">

@@ -8,7 +8,7 @@ import { stopSession } from '@/actions/session/stopSession';
 import { Screen } from '@/components/Screen';
 import { useVolumeKey } from '@/hooks/camera/useVolumeKey';
 import { useAppStatus } from '@/hooks/useAppStatus';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { isRetake } from '@/models/camera/session';
 import { useCameraStore } from '@/stores/camera.store';
@@ -32,7 +32,7 @@ interface Props {
 export const Booth = ({ onImport, onCancel }: Props): ReactElement => {
   const services = useServices();
   const insets = useSafeAreaInsets();
-  const isSideways = useIsSideways();
+  const isLandscape = useIsLandscape();
   const isFocused = useIsFocused();
   const isAppActive = useAppStatus() === 'active';
   const isCameraRunning = useCameraStore(
@@ -54,11 +54,13 @@ export const Booth = ({ onImport, onCancel }: Props): ReactElement => {
   return (
     <Screen background="surface">
       <View
-        className={`flex-1 ${isSideways ? 'flex-row pt-2' : 'flex-col pt-0'}`}
-        style={{ paddingBottom: Math.max(insets.bottom, isSideways ? 8 : 0) }}
+        className={`flex-1 ${isLandscape ? 'flex-row pt-2' : 'flex-col pt-0'}`}
+        style={{ paddingBottom: Math.max(insets.bottom, isLandscape ? 8 : 0) }}
       >
         <View
-          className={isSideways ? 'h-auto w-[68px] px-0' : 'h-14 w-auto px-2.5'}
+          className={
+            isLandscape ? 'h-auto w-[68px] px-0' : 'h-14 w-auto px-2.5'
+          }
         >
           {hasSession ? (
             <SessionBar isAdjustable={isAdjustable} onCancel={onCancel} />
@@ -69,13 +71,13 @@ export const Booth = ({ onImport, onCancel }: Props): ReactElement => {
         <Viewfinder cropRef={cropRef} isAdjustable={isAdjustable} />
         <View
           className={
-            isSideways
+            isLandscape
               ? 'h-auto w-[92px] pl-2 pt-0'
               : 'h-[76px] w-auto pl-0 pt-2'
           }
         >
           {hasSession ? (
-            <View className={`flex-1 ${isSideways ? 'px-0' : 'px-4'}`}>
+            <View className={`flex-1 ${isLandscape ? 'px-0' : 'px-4'}`}>
               <ShotSlots cropRef={cropRef} />
             </View>
           ) : (

@@ -7,7 +7,7 @@ import type { ButtonProps } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { useSessionStore } from '@/stores/session.store';
 
@@ -38,10 +38,10 @@ export const CameraBlockedState = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { system } = useServices();
-  const isSideways = useIsSideways();
+  const isLandscape = useIsLandscape();
   const hasSession = useSessionStore(({ session }) => session !== null);
 
-  const remedies: Record<BlockedReason, ButtonProps[]> = {
+  const recoveryActions: Record<BlockedReason, ButtonProps[]> = {
     requestable: [
       { label: t('camera.blocked.continue'), onPress: onRequestPermission },
     ],
@@ -54,7 +54,7 @@ export const CameraBlockedState = ({
     unavailable: [],
     failed: [{ label: t('common.retry'), onPress: onRetry }],
   };
-  const alternatives: ButtonProps[] = hasSession
+  const fallbackActions: ButtonProps[] = hasSession
     ? [{ label: t('common.cancel'), variant: 'secondary', onPress: onCancel }]
     : [
         { label: t('common.importPhotos'), onPress: onImport },
@@ -66,9 +66,9 @@ export const CameraBlockedState = ({
 
   return (
     <Screen>
-      {/* Sideways it overlaps the explanation's margin, which leaves the buttons their height. */}
+      {/* In landscape it overlaps the explanation's margin, which leaves the buttons their height. */}
       <View
-        className={`z-10 h-14 justify-center self-end px-4 ${isSideways ? '-mb-14' : 'mb-0'}`}
+        className={`z-10 h-14 justify-center self-end px-4 ${isLandscape ? '-mb-14' : 'mb-0'}`}
       >
         {!hasSession && (
           <IconButton
@@ -82,7 +82,7 @@ export const CameraBlockedState = ({
         illustration={ICONS[reason]}
         title={t(`camera.blocked.${reason}.title`)}
         message={t(`camera.blocked.${reason}.message`)}
-        actions={[...remedies[reason], ...alternatives]}
+        actions={[...recoveryActions[reason], ...fallbackActions]}
       />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { updateSettings } from '@/actions/updateSettings';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { useCameraStore } from '@/stores/camera.store';
 import { useSettingsStore } from '@/stores/settings.store';
@@ -18,11 +18,11 @@ import { TimerSheet } from './TimerSheet';
 /** A narrower bar has no room for the timer's icon beside its longest text. */
 const MIN_REGULAR_WIDTH = 360;
 
-/** The tools between sessions: a bar upright, and a rail sideways. */
+/** The tools between sessions: a bar in portrait, and a rail in landscape. */
 export const CameraTools = (): ReactElement => {
   const { t } = useTranslation();
   const services = useServices();
-  const isSideways = useIsSideways();
+  const isLandscape = useIsLandscape();
   const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
   const { leadInSec, intervalSec, mirrorFront } = useSettingsStore();
   const isFrontCamera = useCameraStore(
@@ -35,14 +35,14 @@ export const CameraTools = (): ReactElement => {
     intervalSec,
   });
   const openTimer = (): void => setIsTimerOpen(true);
-  const groupClass = isSideways ? 'flex-col gap-3' : 'flex-row gap-1.5';
+  const groupClass = isLandscape ? 'flex-col gap-3' : 'flex-row gap-1.5';
 
   return (
     <View
-      className={`flex-1 items-center ${isSideways ? 'flex-col justify-center gap-3' : 'flex-row justify-between gap-0'}`}
+      className={`flex-1 items-center ${isLandscape ? 'flex-col justify-center gap-3' : 'flex-row justify-between gap-0'}`}
     >
       <View
-        className={`${groupClass} ${isSideways ? 'min-w-0' : 'min-w-[94px]'}`}
+        className={`${groupClass} ${isLandscape ? 'min-w-0' : 'min-w-[94px]'}`}
       >
         <FlashButton />
         {isFrontCamera && (
@@ -56,7 +56,7 @@ export const CameraTools = (): ReactElement => {
           />
         )}
       </View>
-      {isSideways ? (
+      {isLandscape ? (
         <IconButton
           icon="timer-outline"
           label={timerLabel}

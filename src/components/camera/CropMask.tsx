@@ -11,14 +11,18 @@ interface Props {
   cropRect: Rect;
   cropRef: Ref<View>;
   /** Makes the surroundings white, to light the face. */
-  isLit: boolean;
+  isScreenTorchOn: boolean;
 }
 
 /** Outlines what the cell keeps and dims the rest. */
-export const CropMask = ({ cropRect, cropRef, isLit }: Props): ReactElement => {
+export const CropMask = ({
+  cropRect,
+  cropRef,
+  isScreenTorchOn,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { x, y, height } = cropRect;
-  const shadeClass = `absolute ${isLit ? 'bg-white' : 'bg-black/55'}`;
+  const shadeClass = `absolute ${isScreenTorchOn ? 'bg-white' : 'bg-black/55'}`;
   return (
     <View className="absolute inset-0 pointer-events-none">
       <View

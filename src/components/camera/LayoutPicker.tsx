@@ -6,7 +6,7 @@ import { updateSettings } from '@/actions/updateSettings';
 import { AppText } from '@/components/AppText';
 import { LayoutDiagram } from '@/components/LayoutDiagram';
 import { PressableScale } from '@/components/PressableScale';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { LAYOUT_IDS } from '@/models/layout';
 import { useSettingsStore } from '@/stores/settings.store';
@@ -17,7 +17,7 @@ const SCROLL_MARGIN = 120;
 export const LayoutPicker = (): ReactElement => {
   const { t } = useTranslation();
   const services = useServices();
-  const isSideways = useIsSideways();
+  const isLandscape = useIsLandscape();
   const selectedId = useSettingsStore((settings) => settings.lastLayoutId);
   const scrollRef = useRef<ScrollView>(null);
 
@@ -32,14 +32,14 @@ export const LayoutPicker = (): ReactElement => {
 
   return (
     <ScrollView
-      key={String(isSideways)}
+      key={String(isLandscape)}
       ref={scrollRef}
       role="radiogroup"
       aria-label={t('camera.layout')}
-      horizontal={!isSideways}
+      horizontal={!isLandscape}
       showsHorizontalScrollIndicator={false}
       showsVerticalScrollIndicator={false}
-      contentContainerClassName={`grow justify-center ${isSideways ? 'gap-3 px-0' : 'gap-0 px-2'}`}
+      contentContainerClassName={`grow justify-center ${isLandscape ? 'gap-3 px-0' : 'gap-0 px-2'}`}
     >
       {LAYOUT_IDS.map((layoutId) => {
         const isSelected = layoutId === selectedId;
@@ -52,7 +52,7 @@ export const LayoutPicker = (): ReactElement => {
             onPress={() =>
               void updateSettings(services, { lastLayoutId: layoutId })
             }
-            className={`min-w-16 items-center justify-end gap-1 ${isSideways ? 'px-0' : 'px-2.5'}`}
+            className={`min-w-16 items-center justify-end gap-1 ${isLandscape ? 'px-0' : 'px-2.5'}`}
           >
             <LayoutDiagram
               layoutId={layoutId}

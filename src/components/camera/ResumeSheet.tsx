@@ -38,9 +38,10 @@ export const ResumeSheet = ({ onCancelRetake }: Props): ReactElement => {
   );
 
   const isShooting = pauseReason !== null || stage === 'shooting';
-  const topic =
+  const messageId =
     pauseReason ?? (stage && stage !== 'shooting' ? stage : 'interrupted');
-  const hasFailed = topic === 'captureFailed' || topic === 'storageFull';
+  const hasFailed =
+    messageId === 'captureFailed' || messageId === 'storageFull';
 
   const handleResume = (): void => {
     const { draft } = useDraftStore.getState();
@@ -60,8 +61,8 @@ export const ResumeSheet = ({ onCancelRetake }: Props): ReactElement => {
   return (
     <ConfirmSheet
       isOpen={stage !== undefined && (isResumePending || pauseReason !== null)}
-      title={t(`session.resume.title.${topic}`)}
-      message={t(`session.resume.message.${topic}`)}
+      title={t(`session.resume.title.${messageId}`)}
+      message={t(`session.resume.message.${messageId}`)}
       actions={[
         {
           label: hasFailed ? t('common.retry') : t('session.resume.resume'),

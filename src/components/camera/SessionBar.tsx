@@ -4,7 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useDraftStore } from '@/stores/draft.store';
 import { useSessionStore } from '@/stores/session.store';
 
@@ -27,7 +27,7 @@ interface Props {
 /** Replaces the tools during a session, with Cancel and the cut counter. */
 export const SessionBar = ({ isAdjustable, onCancel }: Props): ReactElement => {
   const { t } = useTranslation();
-  const isSideways = useIsSideways();
+  const isLandscape = useIsLandscape();
   const total = useDraftStore(({ draft }) => draft?.shots.length ?? 0);
   const retakeIndex = useSessionStore(
     ({ session }) => session?.retakeIndex ?? null,
@@ -41,7 +41,7 @@ export const SessionBar = ({ isAdjustable, onCancel }: Props): ReactElement => {
   const number = (retakeIndex ?? nextIndex ?? total - 1) + 1;
 
   const counterLabel = t('session.counterLabel', { number, total });
-  const counterText = isSideways ? RAIL_COUNTER_TEXT : BAR_COUNTER_TEXT;
+  const counterText = isLandscape ? RAIL_COUNTER_TEXT : BAR_COUNTER_TEXT;
 
   // In auto mode this would interrupt the spoken countdown.
   useEffect(() => {
@@ -50,10 +50,10 @@ export const SessionBar = ({ isAdjustable, onCancel }: Props): ReactElement => {
 
   return (
     <View
-      className={`flex-1 items-center justify-between gap-2 ${isSideways ? 'flex-col py-2' : 'flex-row py-0'}`}
+      className={`flex-1 items-center justify-between gap-2 ${isLandscape ? 'flex-col py-2' : 'flex-row py-0'}`}
     >
       <IconButton icon="close" label={t('common.cancel')} onPress={onCancel} />
-      {retakeIndex !== null && !isSideways ? (
+      {retakeIndex !== null && !isLandscape ? (
         <AppText
           role="heading"
           size="lg"

@@ -16,7 +16,7 @@ import { Icon } from '@/components/Icon';
 import type { Rect, Size } from '@/helpers/rect';
 import type { CellSource } from '@/models/cellSource';
 
-import { FLIGHT_DURATION_MS, FlyingCut } from './FlyingCut';
+import { CUT_TRANSITION_DURATION_MS, CutTransition } from './CutTransition';
 
 interface Props {
   number: number;
@@ -24,7 +24,7 @@ interface Props {
   source: CellSource | null;
   size: Size;
   isCurrent: boolean;
-  /** The viewfinder's crop outline, where a new cut starts its flight. */
+  /** The viewfinder's crop outline, where a new cut's transition starts. */
   cropRef?: RefObject<View | null>;
 }
 
@@ -40,13 +40,15 @@ export const ShotSlot = ({
   const isMotionReduced = useReducedMotion();
   const path = source?.path;
   const [initialPath] = useState(path);
-  const [flightStartRect, setFlightStartRect] = useState<Rect | null>(null);
+  const [transitionStartRect, setTransitionStartRect] = useState<Rect | null>(
+    null,
+  );
 
   useLayoutEffect(() => {
     if (!path || path === initialPath || isMotionReduced) return;
     cropRef?.current?.measureInWindow((cropX, cropY, width, height) =>
       slotRef.current?.measureInWindow((slotX, slotY) =>
-        setFlightStartRect({
+        setTransitionStartRect({
           x: cropX - slotX,
           y: cropY - slotY,
           width,
@@ -57,13 +59,13 @@ export const ShotSlot = ({
   }, [path, initialPath, isMotionReduced, cropRef]);
 
   useEffect(() => {
-    if (!flightStartRect) return undefined;
+    if (!transitionStartRect) return undefined;
     const timer = setTimeout(
-      () => setFlightStartRect(null),
-      FLIGHT_DURATION_MS,
+      () => setTransitionStartRect(null),
+      CUT_TRANSITION_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [flightStartRect]);
+  }, [transitionStartRect]);
 
   return (
     <View
@@ -73,7 +75,7 @@ export const ShotSlot = ({
       aria-label={t(source ? 'session.takenSlot' : 'session.emptySlot', {
         number,
       })}
-      className={`items-center justify-center rounded-lg bg-control ${flightStartRect ? 'z-10' : 'z-0'}`}
+      className={`items-center justify-center rounded-lg bg-control ${transitionStartRect ? 'z-10' : 'z-0'}`}
       style={size}
     >
       <AppText
@@ -85,9 +87,9 @@ export const ShotSlot = ({
         {number}
       </AppText>
       {source && (
-        // Mounted during the flight, so that its image has loaded when the cut lands.
+        // Mounted during the transition, so that its image has loaded when that ends.
         <View
-          className={`absolute inset-0 ${flightStartRect ? 'opacity-0' : 'opacity-100'}`}
+          className={`absolute inset-0 ${transitionStartRect ? 'opacity-0' : 'opacity-100'}`}
         >
           <CutThumbnail source={source} {...size} />
         </View>
@@ -105,10 +107,10 @@ export const ShotSlot = ({
           )}
         </View>
       )}
-      {source && flightStartRect && (
-        <FlyingCut
+      {source && transitionStartRect && (
+        <CutTransition
           source={source}
-          startRect={flightStartRect}
+          startRect={transitionStartRect}
           slotSize={size}
         />
       )}

@@ -18,7 +18,7 @@ import { ShotSlot } from './ShotSlot';
 const GAP = 6;
 
 interface Props {
-  /** The viewfinder's crop outline. With it, each new cut flies from there into its slot. */
+  /** The viewfinder's crop outline. With it, each new cut animates from there into its slot. */
   cropRef?: RefObject<View | null>;
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import { CaptureModeButton } from './CaptureModeButton';
 import { LibraryButton } from './LibraryButton';
@@ -18,7 +18,7 @@ interface Props {
   onStop: () => void;
 }
 
-/** The shutter between its neighbours: a row upright, and a column sideways. */
+/** The shutter between its neighbours: a row in portrait, and a column in landscape. */
 export const ShutterBar = ({
   hasSession,
   isAdjustable,
@@ -26,13 +26,13 @@ export const ShutterBar = ({
   onStop,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const isSideways = useIsSideways();
-  const directionClass = isSideways ? 'flex-col-reverse' : 'flex-row';
+  const isLandscape = useIsLandscape();
+  const directionClass = isLandscape ? 'flex-col-reverse' : 'flex-row';
   const groupClass = `flex-1 items-center justify-evenly ${directionClass}`;
 
   return (
     <View
-      className={`items-center self-center ${directionClass} ${isSideways ? 'h-full max-h-[440px] w-[92px]' : 'h-[92px] max-h-none w-full max-w-[440px]'}`}
+      className={`items-center self-center ${directionClass} ${isLandscape ? 'h-full max-h-[440px] w-[92px]' : 'h-[92px] max-h-none w-full max-w-[440px]'}`}
     >
       <View className={groupClass}>
         {!hasSession && (

@@ -38,7 +38,7 @@ export const ShutterButton = ({ onStop }: Props): ReactElement => {
   );
   const shotCount = useDraftStore(({ draft }) => draft?.shots.length ?? 1);
   const hasSession = useSessionStore(({ session }) => session !== null);
-  const showsStop = useSessionStore(
+  const isStopButton = useSessionStore(
     ({ session }) => session !== null && isTimerRunning(session),
   );
   const progress = useSessionStore(({ session }) =>
@@ -47,7 +47,7 @@ export const ShutterButton = ({ onStop }: Props): ReactElement => {
   const lastShutterPressMs = useRef(-Infinity);
 
   const isComplete = progress === 1;
-  const shape = showsStop ? STOP_SQUARE : DISC;
+  const shape = isStopButton ? STOP_SQUARE : DISC;
   const ringProgress = useDerivedValue(() => withTiming(progress), [progress]);
   const shapeStyle = useAnimatedStyle(
     () => ({
@@ -59,7 +59,7 @@ export const ShutterButton = ({ onStop }: Props): ReactElement => {
   );
 
   const handlePress = (): void => {
-    if (!showsStop) {
+    if (!isStopButton) {
       lastShutterPressMs.current = performance.now();
       void pressShutter(services);
     } else if (performance.now() - lastShutterPressMs.current > DOUBLE_TAP_MS) {
@@ -69,8 +69,8 @@ export const ShutterButton = ({ onStop }: Props): ReactElement => {
 
   return (
     <PressableScale
-      aria-label={showsStop ? t('camera.stop') : t('camera.shutter')}
-      disabled={!isCameraRunning && !showsStop}
+      aria-label={isStopButton ? t('camera.stop') : t('camera.shutter')}
+      disabled={!isCameraRunning && !isStopButton}
       pressedScale={0.92}
       onPress={handlePress}
       className="items-center justify-center"

@@ -6,7 +6,7 @@ import { useLighting } from '@/hooks/camera/useLighting';
 import { useMaxBrightness } from '@/hooks/camera/useMaxBrightness';
 import { useViewfinderLayoutId } from '@/hooks/camera/useViewfinderLayoutId';
 import { useElementSize } from '@/hooks/useElementSize';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import {
   computeViewfinderGeometry,
   getPhotoProportions,
@@ -37,7 +37,7 @@ interface Props {
 
 export const Viewfinder = ({ cropRef, isAdjustable }: Props): ReactElement => {
   const [areaSize, handleLayout] = useElementSize();
-  const isSideways = useIsSideways();
+  const isLandscape = useIsLandscape();
   const layoutId = useViewfinderLayoutId();
   const hasSession = useSessionStore(({ session }) => session !== null);
   const aspectRatio = useCameraStore(
@@ -46,7 +46,7 @@ export const Viewfinder = ({ cropRef, isAdjustable }: Props): ReactElement => {
   const { usesScreenTorch } = useLighting();
   useMaxBrightness(usesScreenTorch);
 
-  const photo = getPhotoProportions(aspectRatio, isSideways);
+  const photo = getPhotoProportions(aspectRatio, isLandscape);
   const geometry =
     areaSize &&
     computeViewfinderGeometry(areaSize, photo, LAYOUTS[layoutId].cell);
@@ -69,16 +69,16 @@ export const Viewfinder = ({ cropRef, isAdjustable }: Props): ReactElement => {
             <CropMask
               cropRect={geometry.cropRect}
               cropRef={cropRef}
-              isLit={usesScreenTorch}
+              isScreenTorchOn={usesScreenTorch}
             />
           )}
           <CameraStatusOverlay />
           {!hasSession && (
             <LayoutOverlay layoutId={layoutId} isCompact={isCompact} />
           )}
-          {/* Upright, the lens is above the middle. Sideways, the faces are there. */}
+          {/* In portrait, the lens is above the middle. In landscape, the faces are there. */}
           <View
-            className={`absolute inset-x-3 top-2 pointer-events-none ${isSideways ? 'items-start' : 'items-center'}`}
+            className={`absolute inset-x-3 top-2 pointer-events-none ${isLandscape ? 'items-start' : 'items-center'}`}
           >
             <CountdownRing diameter={ringDiameter} />
             <WaitingHint />

@@ -14,11 +14,11 @@ import { computeStripGeometry } from '@/models/stripGeometry';
 import { exportStrip } from '@/rendering/exportStrip';
 
 const ORIENTATIONS = {
-  upright: {
+  portrait: {
     viewfinder: { width: 390, height: 540 },
     photo: { width: 240, height: 320 },
   },
-  sideways: {
+  landscape: {
     viewfinder: { width: 500, height: 360 },
     photo: { width: 320, height: 240 },
   },
@@ -80,12 +80,12 @@ const measureExportedEdges = async (layoutId, photo) => {
 const computeGeometry = (layoutId, orientation) =>
   computeViewfinderGeometry(
     ORIENTATIONS[orientation].viewfinder,
-    getPhotoProportions(4 / 3, orientation === 'sideways'),
+    getPhotoProportions(4 / 3, orientation === 'landscape'),
     LAYOUTS[layoutId].cell,
   );
 
 test.each(CASES)(
-  'the viewfinder of %s, %s, equals the exported crop within 1%%',
+  'the viewfinder of %s, in %s, equals the exported crop within 1%%',
   async (layoutId, orientation) => {
     const { previewRect, cropRect } = computeGeometry(layoutId, orientation);
     const left = (cropRect.x - previewRect.x) / previewRect.width;
@@ -106,7 +106,7 @@ test.each(CASES)(
 );
 
 test.each(CASES)(
-  'the crop of %s, %s, is fully inside the viewfinder',
+  'the crop of %s, in %s, is fully inside the viewfinder',
   (layoutId, orientation) => {
     const { cropRect } = computeGeometry(layoutId, orientation);
 

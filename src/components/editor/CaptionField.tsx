@@ -52,7 +52,7 @@ export const CaptionField = ({ text, autoFocus }: Props): ReactElement => {
           selectionColor={colors.accent}
           keyboardAppearance="dark"
           returnKeyType="done"
-          // Sideways, Android would cover the strip with a full-screen text editor.
+          // In landscape, Android would cover the strip with a full-screen text editor.
           disableFullscreenUI
           maxFontSizeMultiplier={1.5}
           autoFocus={autoFocus}

@@ -36,7 +36,7 @@ export const SwapPicker = ({
     THUMBNAIL_EDGE / Math.min(cell.width, cell.height),
   );
 
-  const swapWith = (otherIndex: number): void => {
+  const swapWithCell = (otherIndex: number): void => {
     commitEdit(swapCells(cellIndex, otherIndex));
     // The whole strip shows the result.
     closeTool();
@@ -58,7 +58,7 @@ export const SwapPicker = ({
             <PressableScale
               key={index}
               aria-label={t('editor.cut.swapWith', { number: index + 1 })}
-              onPress={() => swapWith(index)}
+              onPress={() => swapWithCell(index)}
               className="py-1"
             >
               <CutThumbnail source={source} {...thumbnailSize} />

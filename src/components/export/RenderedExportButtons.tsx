@@ -42,7 +42,9 @@ export const RenderedExportButtons = ({
     null,
   );
 
-  const exportTo = async (destination: Destination): Promise<void> => {
+  const exportToDestination = async (
+    destination: Destination,
+  ): Promise<void> => {
     setBusyDestination(destination);
     const batch = {
       title: progressTitle,
@@ -65,7 +67,7 @@ export const RenderedExportButtons = ({
   };
 
   const saveToGallery = async (): Promise<void> => {
-    if (await requestGalleryAccess()) await exportTo('gallery');
+    if (await requestGalleryAccess()) await exportToDestination('gallery');
   };
 
   return (
@@ -76,7 +78,7 @@ export const RenderedExportButtons = ({
         label={t('common.share')}
         isBusy={busyDestination === 'share'}
         disabled={busyDestination === 'gallery'}
-        onPress={() => void exportTo('share')}
+        onPress={() => void exportToDestination('share')}
         className="shrink grow"
       />
       <Button

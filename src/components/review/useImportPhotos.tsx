@@ -8,7 +8,7 @@ import {
   type PhotoImport,
   startImportedDraft,
 } from '@/actions/importPhotos';
-import { isStorageFull } from '@/actions/storageUsage';
+import { isStorageLow } from '@/actions/storageUsage';
 import { useServices } from '@/hooks/useServices';
 import { isLowResolution } from '@/models/importRules';
 import { getCutCount, type LayoutId } from '@/models/layout';
@@ -30,7 +30,9 @@ export const useImportPhotos = (): ImportControls => {
   const services = useServices();
   const isRunningRef = useRef(false);
   const [progress, setProgress] = useState<number | null>(null);
-  const [shortImport, setShortImport] = useState<PhotoImport | null>(null);
+  const [incompleteImport, setIncompleteImport] = useState<PhotoImport | null>(
+    null,
+  );
 
   const runStep = async (step: () => Promise<void>): Promise<void> => {
     if (isRunningRef.current) return;
@@ -38,8 +40,11 @@ export const useImportPhotos = (): ImportControls => {
     try {
       await step();
     } catch {
-      const isFull = await isStorageFull(services);
-      showToast('error', t(isFull ? 'import.storageFull' : 'import.failed'));
+      const isLowOnStorage = await isStorageLow(services);
+      showToast(
+        'error',
+        t(isLowOnStorage ? 'import.storageFull' : 'import.failed'),
+      );
     } finally {
       isRunningRef.current = false;
       setProgress(null);
@@ -51,7 +56,7 @@ export const useImportPhotos = (): ImportControls => {
     layoutId: LayoutId,
   ): Promise<void> => {
     await startImportedDraft(services, photoImport, layoutId);
-    setShortImport(null);
+    setIncompleteImport(null);
     router.navigate('/review');
     const names = photoImport.photos
       .filter(({ shot }) => isLowResolution(shot, layoutId))
@@ -76,21 +81,21 @@ export const useImportPhotos = (): ImportControls => {
       await openReview(photoImport, layoutId);
     } else if (
       photoImport.failedNames.length > 0 &&
-      (await isStorageFull(services))
+      (await isStorageLow(services))
     ) {
       await discardImport(services, photoImport);
       showToast('error', t('import.storageFull'));
     } else {
-      setShortImport(photoImport);
+      setIncompleteImport(photoImport);
     }
   };
 
   const startImport = (): void => void runStep(importPhotos);
 
-  const discardShortImport = (): void => {
-    if (!shortImport || isRunningRef.current) return;
-    void discardImport(services, shortImport);
-    setShortImport(null);
+  const discardIncompleteImport = (): void => {
+    if (!incompleteImport || isRunningRef.current) return;
+    void discardImport(services, incompleteImport);
+    setIncompleteImport(null);
   };
 
   const importSheets = (
@@ -101,16 +106,16 @@ export const useImportPhotos = (): ImportControls => {
         fraction={progress ?? 0}
       />
       <ImportLayoutSheet
-        photoImport={shortImport}
+        photoImport={incompleteImport}
         onSelectLayout={(layoutId) => {
-          if (shortImport)
-            void runStep(() => openReview(shortImport, layoutId));
+          if (incompleteImport)
+            void runStep(() => openReview(incompleteImport, layoutId));
         }}
         onPickAgain={() => {
-          discardShortImport();
+          discardIncompleteImport();
           startImport();
         }}
-        onClose={discardShortImport}
+        onClose={discardIncompleteImport}
       />
     </>
   );

@@ -16,7 +16,7 @@ interface Props {
   onDone: () => void;
 }
 
-/** The note's field. It is short enough to fit above the keyboard of a sideways phone. */
+/** The note's field. It is short enough to fit above the keyboard in landscape. */
 export const NoteEditor = ({
   stripId,
   initialText,

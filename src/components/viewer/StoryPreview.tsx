@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import { ButtonStack } from '@/components/ButtonStack';
 import type { FileExport } from '@/components/export/useFileExport';
 import { LoadingState } from '@/components/LoadingState';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { useStoryImage } from '@/hooks/viewer/useStoryImage';
 
@@ -29,7 +29,7 @@ export const StoryPreview = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { files } = useServices();
-  const isSideways = useIsSideways();
+  const isLandscape = useIsLandscape();
   const frame = useSafeAreaFrame();
   const storyImage = useStoryImage(stripId);
 
@@ -52,7 +52,7 @@ export const StoryPreview = ({
   const height = Math.min(frame.height * 0.55, MAX_PREVIEW_HEIGHT);
   return (
     <View
-      className={`items-center gap-5 ${isSideways ? 'flex-row px-1' : 'flex-col'}`}
+      className={`items-center gap-5 ${isLandscape ? 'flex-row px-1' : 'flex-col'}`}
     >
       <View
         className="overflow-hidden rounded-card bg-control"
@@ -72,7 +72,7 @@ export const StoryPreview = ({
         )}
       </View>
       <View
-        className={`gap-2.5 ${isSideways ? 'flex-1 flex-col-reverse' : 'w-full flex-row'}`}
+        className={`gap-2.5 ${isLandscape ? 'flex-1 flex-col-reverse' : 'w-full flex-row'}`}
       >
         <Button
           variant="secondary"

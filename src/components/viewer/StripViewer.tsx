@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGoBack } from '@/hooks/useGoBack';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useViewerPages } from '@/hooks/viewer/useViewerPages';
 
 import { PageButtons } from './PageButtons';
@@ -11,7 +11,7 @@ import { StripPager } from './StripPager';
 import { ViewerControls } from './ViewerControls';
 import { ViewerHeader } from './ViewerHeader';
 
-/** In points. Sideways, the header and controls form a column beside the full-height strip. */
+/** In points. In landscape, the header and controls form a column beside the full-height strip. */
 const SIDE_COLUMN_WIDTH = 344;
 
 interface Props {
@@ -26,7 +26,7 @@ export const StripViewer = ({
 }: Props): ReactElement | null => {
   const goBack = useEffectEvent(useGoBack());
   const insets = useSafeAreaInsets();
-  const isSideways = useIsSideways();
+  const isLandscape = useIsLandscape();
   const { pages, pageIndex, setPageIndex } = useViewerPages(initialStripId);
   const [isEditingNote, setIsEditingNote] = useState(false);
   const summary = pages.at(pageIndex);
@@ -38,7 +38,7 @@ export const StripViewer = ({
 
   if (isEmpty) return null;
   const columnStyle = {
-    width: isSideways ? SIDE_COLUMN_WIDTH : '100%',
+    width: isLandscape ? SIDE_COLUMN_WIDTH : '100%',
   } as const;
   return (
     <KeyboardAvoidingView
@@ -48,14 +48,14 @@ export const StripViewer = ({
       style={{ flex: 1 }}
     >
       <View className="flex-1">
-        {!(isSideways && isEditingNote) && (
+        {!(isLandscape && isEditingNote) && (
           <View style={columnStyle}>
             <ViewerHeader summary={summary} />
           </View>
         )}
         <View
-          className={isSideways ? 'absolute inset-y-0 right-0' : 'flex-1'}
-          style={isSideways && { left: SIDE_COLUMN_WIDTH }}
+          className={isLandscape ? 'absolute inset-y-0 right-0' : 'flex-1'}
+          style={isLandscape && { left: SIDE_COLUMN_WIDTH }}
         >
           <StripPager
             pages={pages}

@@ -9,10 +9,10 @@ export const useMaxBrightness = (isEnabled: boolean): void => {
   const { display } = useServices();
   const isFocused = useIsFocused();
   const isActive = useAppStatus() === 'active';
-  const isHeld = isEnabled && isFocused && isActive;
+  const shouldMaximize = isEnabled && isFocused && isActive;
 
   useEffect(
-    () => (isHeld ? display.maximizeBrightness() : undefined),
-    [display, isHeld],
+    () => (shouldMaximize ? display.maximizeBrightness() : undefined),
+    [display, shouldMaximize],
   );
 };

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { commitPendingEdit } from '@/actions/editor/changeEdit';
 import { type SaveMode, type SaveResult, saveStrip } from '@/actions/saveStrip';
-import { isStorageFull } from '@/actions/storageUsage';
+import { isStorageLow } from '@/actions/storageUsage';
 import { waitForNextFrame } from '@/helpers/waitForNextFrame';
 import type { Draft } from '@/models/draft';
 import { UnreadableCutError } from '@/rendering/loadCellImage';
@@ -36,7 +36,7 @@ const classifyFailure = async (
   error: unknown,
 ): Promise<SaveFailure> => {
   if (error instanceof UnreadableCutError) return 'unreadableCut';
-  return (await isStorageFull(services)) ? 'storageFull' : 'unknown';
+  return (await isStorageLow(services)) ? 'storageFull' : 'unknown';
 };
 
 export const useSaveFlow = (draft: Draft): SaveFlow => {

@@ -1,8 +1,12 @@
 import { getFlashModes, getNextFlashMode, resolveLighting } from './lighting';
 
 const BACK = { facing: 'back', hasFlash: true, hasTorch: true };
-const BARE_BACK = { facing: 'back', hasFlash: false, hasTorch: false };
-const BARE_FRONT = { facing: 'front', hasFlash: false, hasTorch: false };
+const BACK_WITHOUT_FLASH = { facing: 'back', hasFlash: false, hasTorch: false };
+const FRONT_WITHOUT_FLASH = {
+  facing: 'front',
+  hasFlash: false,
+  hasTorch: false,
+};
 
 test.each([
   ['off', 'on'],
@@ -14,7 +18,7 @@ test.each([
 });
 
 test('a front camera without a flash offers the modes that the screen can replace', () => {
-  expect(getFlashModes(BARE_FRONT)).toEqual(['off', 'on', 'torch']);
+  expect(getFlashModes(FRONT_WITHOUT_FLASH)).toEqual(['off', 'on', 'torch']);
 });
 
 test('the torch stays on instead of flashing', () => {
@@ -25,21 +29,21 @@ test('the torch stays on instead of flashing', () => {
 });
 
 test('the screen replaces a missing front flash', () => {
-  expect(resolveLighting('on', BARE_FRONT)).toMatchObject({
+  expect(resolveLighting('on', FRONT_WITHOUT_FLASH)).toMatchObject({
     usesScreenFlash: true,
     cameraFlash: 'off',
   });
 });
 
 test('the screen replaces a missing front torch', () => {
-  expect(resolveLighting('torch', BARE_FRONT)).toMatchObject({
+  expect(resolveLighting('torch', FRONT_WITHOUT_FLASH)).toMatchObject({
     usesScreenTorch: true,
     isTorchOn: false,
   });
 });
 
 test('a mode that the camera cannot follow counts as off', () => {
-  expect(resolveLighting('on', BARE_BACK)).toEqual(
-    resolveLighting('off', BARE_BACK),
+  expect(resolveLighting('on', BACK_WITHOUT_FLASH)).toEqual(
+    resolveLighting('off', BACK_WITHOUT_FLASH),
   );
 });

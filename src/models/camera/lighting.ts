@@ -22,12 +22,12 @@ export interface Lighting {
 
 /** The screen replaces a front camera's flash and torch, but not `auto`, which needs a light meter. */
 export const getFlashModes = (hardware: LightHardware): FlashMode[] => {
-  const facesScreen = hardware.facing === 'front';
+  const isFrontCamera = hardware.facing === 'front';
   const isSupported: Record<FlashMode, boolean> = {
     off: true,
-    on: hardware.hasFlash || facesScreen,
+    on: hardware.hasFlash || isFrontCamera,
     auto: hardware.hasFlash,
-    torch: hardware.hasTorch || facesScreen,
+    torch: hardware.hasTorch || isFrontCamera,
   };
   return FLASH_MODES.filter((mode) => isSupported[mode]);
 };

@@ -15,9 +15,9 @@ export interface ViewfinderGeometry {
 /** Returns a size with the aspect ratio of the camera's photos, which rotate with the interface. */
 export const getPhotoProportions = (
   aspectRatio: number,
-  isSideways: boolean,
+  isLandscape: boolean,
 ): Size =>
-  isSideways
+  isLandscape
     ? { width: aspectRatio, height: 1 }
     : { width: 1, height: aspectRatio };
 

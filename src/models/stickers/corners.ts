@@ -4,7 +4,7 @@ import {
   createRoundedFill,
   createStroke,
   type GlyphLayer,
-  INK,
+  PALETTE,
 } from './glyph';
 import {
   createCirclePath,
@@ -31,7 +31,7 @@ const createFlower = (
       );
     }),
   ),
-  createFill(INK.yellow, createCirclePath(x, y, 0.32 * radius)),
+  createFill(PALETTE.yellow, createCirclePath(x, y, 0.32 * radius)),
 ];
 
 const LACE_SCALLOPS = [
@@ -46,22 +46,22 @@ const LACE_SCALLOPS = [
 /** Each fits a top-left corner; rotating it fits the others. */
 export const CORNER_GLYPHS = {
   photoCorner: createGlyph(
-    createRoundedFill(INK.black, 5, 'M10 10H88L64 34H34V64L10 88Z'),
+    createRoundedFill(PALETTE.black, 5, 'M10 10H88L64 34H34V64L10 88Z'),
     [
-      createStroke(INK.yellow, 2.2, 'M18 68V18H68'),
-      createFill(INK.yellow, createSparklePath(26, 26, 5.5)),
+      createStroke(PALETTE.yellow, 2.2, 'M18 68V18H68'),
+      createFill(PALETTE.yellow, createSparklePath(26, 26, 5.5)),
     ],
   ),
   tape: createGlyph(
     [
       createFill(
-        INK.mint,
+        PALETTE.mint,
         'M7 69 69 7 72 16 80 17 82 26 92 30 30 92 27 83 19 82 17 73Z',
       ),
     ],
     [
       createStroke(
-        INK.highlight,
+        PALETTE.highlight,
         4.5,
         'M22 60V77',
         'M35 47V81',
@@ -73,56 +73,56 @@ export const CORNER_GLYPHS = {
   ),
   flowerCorner: createGlyph([
     createFill(
-      INK.darkMint,
+      PALETTE.darkMint,
       createLeafPath(66, 20, 27, 88),
       createLeafPath(20, 66, 27, 182),
       createLeafPath(34, 34, 28, 135),
     ),
-    ...createFlower(INK.purple, 58, 21, 14),
-    ...createFlower(INK.paleBlue, 21, 58, 14),
-    ...createFlower(INK.pink, 28, 28, 22),
+    ...createFlower(PALETTE.purple, 58, 21, 14),
+    ...createFlower(PALETTE.paleBlue, 21, 58, 14),
+    ...createFlower(PALETTE.pink, 28, 28, 22),
   ]),
   laceCorner: createGlyph(
     [
-      ...createRoundedFill(INK.pink, 4, 'M10 10H84L10 84Z'),
+      ...createRoundedFill(PALETTE.pink, 4, 'M10 10H84L10 84Z'),
       createFill(
-        INK.pink,
+        PALETTE.pink,
         ...LACE_SCALLOPS.map(([x, y]) => createCirclePath(x, y, 10)),
       ),
     ],
     [
       createFill(
-        INK.white,
+        PALETTE.white,
         ...LACE_SCALLOPS.map(([x, y]) => createCirclePath(x + 1, y + 1, 3.2)),
       ),
-      createStroke(INK.white, 2, 'M66 15 15 66'),
-      ...createGlossyHeart(INK.red, 27, 27, 11, -45),
+      createStroke(PALETTE.white, 2, 'M66 15 15 66'),
+      ...createGlossyHeart(PALETTE.red, 27, 27, 11, -45),
     ],
   ),
   goldCorner: createGlyph(
     [
       createStroke(
-        INK.darkYellow,
+        PALETTE.darkYellow,
         5,
         'M12 62V12H62C82 12 92 20 88 30S72 34 75 26',
         'M12 62C12 82 20 92 30 88S34 72 26 75',
       ),
-      createStroke(INK.yellow, 4, 'M24 58V24H58'),
-      createFill(INK.yellow, createSparklePath(42, 42, 13, 45)),
+      createStroke(PALETTE.yellow, 4, 'M24 58V24H58'),
+      createFill(PALETTE.yellow, createSparklePath(42, 42, 13, 45)),
     ],
-    [createStroke(INK.highlight, 1.6, 'M12 34V12H34')],
+    [createStroke(PALETTE.highlight, 1.6, 'M12 34V12H34')],
   ),
   starCorner: createGlyph(
     [
-      ...createRoundedFill(INK.yellow, 5, createStarPath(28, 28, 19, -20)),
-      ...createRoundedFill(INK.blue, 4, createStarPath(63, 20, 11.5, 10)),
-      ...createRoundedFill(INK.pink, 4, createStarPath(20, 63, 11.5, -10)),
+      ...createRoundedFill(PALETTE.yellow, 5, createStarPath(28, 28, 19, -20)),
+      ...createRoundedFill(PALETTE.blue, 4, createStarPath(63, 20, 11.5, 10)),
+      ...createRoundedFill(PALETTE.pink, 4, createStarPath(20, 63, 11.5, -10)),
       createFill(
-        INK.purple,
+        PALETTE.purple,
         createCirclePath(87, 15, 5),
         createCirclePath(15, 87, 5),
       ),
     ],
-    [createStroke(INK.highlight, 2.6, 'M23 17 23 23 17 28')],
+    [createStroke(PALETTE.highlight, 2.6, 'M23 17 23 23 17 28')],
   ),
 };

@@ -15,7 +15,7 @@ export interface GlyphLayer {
 /** Layers in painting order. Skia and react-native-svg both draw this list. */
 export type Glyph = readonly GlyphLayer[];
 
-export const INK = {
+export const PALETTE = {
   red: '#FF4D6D',
   darkRed: '#D92850',
   pink: '#FF9EBB',
@@ -76,7 +76,7 @@ export const createGlyph = (
   details: GlyphLayer[] = [],
 ): Glyph => [
   ...createBorder(shapes, '#D9D5DD', OUTLINE_WIDTH + SHADOW_WIDTH),
-  ...createBorder(shapes, INK.white, OUTLINE_WIDTH),
+  ...createBorder(shapes, PALETTE.white, OUTLINE_WIDTH),
   ...shapes,
   ...details,
 ];

@@ -5,7 +5,7 @@ import {
   createStroke,
   type Glyph,
   type GlyphLayer,
-  INK,
+  PALETTE,
 } from './glyph';
 import {
   createBurstPath,
@@ -37,7 +37,7 @@ const createBow = (
       ),
       ...createRoundedFill(shadeColor, 11, 'M46 37H54V47H46Z'),
       ...createRoundedFill(color, 8, 'M46 37H54V47H46Z'),
-      createStroke(INK.highlight, 3, 'M14 32Q15 24 22 24'),
+      createStroke(PALETTE.highlight, 3, 'M14 32Q15 24 22 24'),
     ],
   );
 
@@ -52,39 +52,50 @@ const BOW_DOTS = [
 ] as const;
 
 export const RIBBON_GLYPHS = {
-  pinkBow: createBow(INK.pink, INK.darkPink),
-  dottedBow: createBow(INK.red, INK.darkRed, [
+  pinkBow: createBow(PALETTE.pink, PALETTE.darkPink),
+  dottedBow: createBow(PALETTE.red, PALETTE.darkRed, [
     createFill(
-      INK.white,
+      PALETTE.white,
       ...BOW_DOTS.map(([x, y]) => createCirclePath(x, y, 3)),
     ),
   ]),
   thinBow: createGlyph(
     [
       createStroke(
-        INK.blue,
+        PALETTE.blue,
         6,
         'M50 38C36 12 10 14 11 30S36 46 50 38C64 12 90 14 89 30S64 46 50 38',
         'M50 38C36 52 42 66 32 76S22 84 18 87',
         'M50 38C64 52 58 66 68 76S78 84 82 87',
       ),
-      createFill(INK.darkBlue, createCirclePath(50, 38, 7)),
+      createFill(PALETTE.darkBlue, createCirclePath(50, 38, 7)),
     ],
-    [createStroke(INK.highlight, 2, 'M12 25Q15 19 23 19', 'M47 36 49 34.5')],
+    [
+      createStroke(
+        PALETTE.highlight,
+        2,
+        'M12 25Q15 19 23 19',
+        'M47 36 49 34.5',
+      ),
+    ],
   ),
   banner: createGlyph(
     [
       ...createRoundedFill(
-        INK.darkPurple,
+        PALETTE.darkPurple,
         2,
         'M7 49 26 44V68L7 73 13 60ZM93 49 74 44V68L93 73 87 60Z',
       ),
-      ...createRoundedFill(INK.purple, 3, 'M19 37Q50 25 81 37V61Q50 49 19 61Z'),
+      ...createRoundedFill(
+        PALETTE.purple,
+        3,
+        'M19 37Q50 25 81 37V61Q50 49 19 61Z',
+      ),
     ],
     [
-      createFill(INK.white, createHeartPath(50, 43, 8.5)),
+      createFill(PALETTE.white, createHeartPath(50, 43, 8.5)),
       createFill(
-        INK.paleYellow,
+        PALETTE.paleYellow,
         createStarPath(32, 45.5, 5.5, -12),
         createStarPath(68, 45.5, 5.5, 12),
       ),
@@ -93,32 +104,36 @@ export const RIBBON_GLYPHS = {
   rosette: createGlyph(
     [
       ...createRoundedFill(
-        INK.darkBlue,
+        PALETTE.darkBlue,
         3,
         'M37 58 24 87 36 84 43 92 50 68 57 92 64 84 76 87 63 58Z',
       ),
-      ...createRoundedFill(INK.blue, 4, createBurstPath(50, 39, 31)),
+      ...createRoundedFill(PALETTE.blue, 4, createBurstPath(50, 39, 31)),
     ],
     [
-      createFill(INK.white, createCirclePath(50, 39, 21)),
-      createFill(INK.paleYellow, createCirclePath(50, 39, 18)),
-      ...createRoundedFill(INK.darkYellow, 2.5, createStarPath(50, 40, 11.5)),
+      createFill(PALETTE.white, createCirclePath(50, 39, 21)),
+      createFill(PALETTE.paleYellow, createCirclePath(50, 39, 18)),
+      ...createRoundedFill(
+        PALETTE.darkYellow,
+        2.5,
+        createStarPath(50, 40, 11.5),
+      ),
     ],
   ),
   gift: createGlyph(
     [
       createStroke(
-        INK.darkPink,
+        PALETTE.darkPink,
         6,
         'M50 34C42 10 24 10 26 22S42 34 50 34C58 10 76 10 74 22S58 34 50 34',
       ),
-      ...createRoundedFill(INK.darkMint, 6, 'M21 50H79V88H21Z'),
-      ...createRoundedFill(INK.mint, 6, 'M15 38H85V50H15Z'),
+      ...createRoundedFill(PALETTE.darkMint, 6, 'M21 50H79V88H21Z'),
+      ...createRoundedFill(PALETTE.mint, 6, 'M15 38H85V50H15Z'),
     ],
     [
-      createFill(INK.mint, 'M18 58H82V87Q82 91 78 91H22Q18 91 18 87Z'),
-      createFill(INK.darkPink, 'M43 35H57V91H43Z'),
-      createStroke(INK.highlight, 3, 'M19 42H32', 'M25 65V74'),
+      createFill(PALETTE.mint, 'M18 58H82V87Q82 91 78 91H22Q18 91 18 87Z'),
+      createFill(PALETTE.darkPink, 'M43 35H57V91H43Z'),
+      createStroke(PALETTE.highlight, 3, 'M19 42H32', 'M25 65V74'),
     ],
   ),
 };

@@ -1,4 +1,4 @@
-import { createFill, createStroke, type GlyphLayer, INK } from './glyph';
+import { createFill, createStroke, type GlyphLayer, PALETTE } from './glyph';
 
 /** Path commands whose coordinates are relative to the shape's centre, in units of its radius. */
 type UnitPath = [command: 'M' | 'L' | 'C' | 'Q', ...coordinates: number[]][];
@@ -95,7 +95,7 @@ export const createGlossyHeart = (
   ...placement: Parameters<ShapeFactory>
 ): GlyphLayer[] => [
   createFill(color, createHeartPath(...placement)),
-  createFill(INK.highlight, createHeartGlossPath(...placement)),
+  createFill(PALETTE.highlight, createHeartGlossPath(...placement)),
 ];
 
 /** Two eyes, two cheeks and a smile, centred between the eyes. */
@@ -110,14 +110,14 @@ export const createFace = (
     createCirclePath(x + 16, y + 6, 4.4),
   ),
   createFill(
-    INK.black,
+    PALETTE.black,
     createCirclePath(x - 10, y, 3.3),
     createCirclePath(x + 10, y, 3.3),
   ),
   createFill(
-    INK.white,
+    PALETTE.white,
     createCirclePath(x - 9, y - 1.2, 1.1),
     createCirclePath(x + 11, y - 1.2, 1.1),
   ),
-  createStroke(INK.black, 2.4, `M${x - 4.5} ${y + 5}q4.5 5 9 0`),
+  createStroke(PALETTE.black, 2.4, `M${x - 4.5} ${y + 5}q4.5 5 9 0`),
 ];

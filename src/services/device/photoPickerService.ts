@@ -53,7 +53,10 @@ const writeUprightCopy = (
     return (await upright.saveAsync({ format, compress: 1 })).uri;
   });
 
-const saveOnWhite = (uri: string, output: ImageOutput): Promise<StoredImage> =>
+const saveWithWhiteBackground = (
+  uri: string,
+  output: ImageOutput,
+): Promise<StoredImage> =>
   runWithDisposalAsync(async (track) => {
     const image = track(await Images.loadFromFileAsync(uri));
     const { width, height } = image;
@@ -76,7 +79,7 @@ const savePickedPhoto = async (
     () => deleteSourceCopies(asset),
   );
   try {
-    return await saveOnWhite(uprightUri, output);
+    return await saveWithWhiteBackground(uprightUri, output);
   } finally {
     await deleteTemporaryFile(uprightUri);
   }

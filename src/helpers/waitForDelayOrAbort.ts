@@ -1,5 +1,5 @@
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
-export const waitForTimeout = (
+export const waitForDelayOrAbort = (
   delayMs: number,
   signal: AbortSignal,
 ): Promise<void> =>

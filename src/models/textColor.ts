@@ -5,8 +5,8 @@ import type { Frame } from './frame';
 
 extend([a11yPlugin]);
 
-const DARK_INK = '#1A1A1A';
-const LIGHT_INK = '#FFFFFF';
+const DARK_TEXT_COLOR = '#1A1A1A';
+const LIGHT_TEXT_COLOR = '#FFFFFF';
 
 /** Interpolates in sRGB, as Skia's gradient does. */
 const interpolateColors = (
@@ -28,9 +28,10 @@ const getFrameColor = ({ style, colors }: Frame, yFraction: number): string => {
 };
 
 /** Returns the text colour with more contrast on `frame`, at `yFraction` of the strip's height. */
-export const chooseInkColor = (frame: Frame, yFraction: number): string => {
+export const chooseTextColor = (frame: Frame, yFraction: number): string => {
   const background = colord(getFrameColor(frame, yFraction));
-  return background.contrast(DARK_INK) >= background.contrast(LIGHT_INK)
-    ? DARK_INK
-    : LIGHT_INK;
+  return background.contrast(DARK_TEXT_COLOR) >=
+    background.contrast(LIGHT_TEXT_COLOR)
+    ? DARK_TEXT_COLOR
+    : LIGHT_TEXT_COLOR;
 };

@@ -1,6 +1,6 @@
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-export const useIsSideways = (): boolean => {
+export const useIsLandscape = (): boolean => {
   const { width, height } = useSafeAreaFrame();
   return width > height;
 };

@@ -11,7 +11,7 @@ import { CutThumbnail } from '@/components/CutThumbnail';
 import type { Rect, Size } from '@/helpers/rect';
 import type { CellSource } from '@/models/cellSource';
 
-export const FLIGHT_DURATION_MS = 450;
+export const CUT_TRANSITION_DURATION_MS = 450;
 const SLOT_RADIUS = 8;
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** Shrinks a cut from the viewfinder into the slot that renders it. */
-export const FlyingCut = ({
+export const CutTransition = ({
   source,
   startRect,
   slotSize,
@@ -30,7 +30,7 @@ export const FlyingCut = ({
   const { x, y, width, height } = startRect;
   const endScale = slotSize.width / width;
   const progress = useSharedValue(0);
-  const flightStyle = useAnimatedStyle(
+  const transitionStyle = useAnimatedStyle(
     () => ({
       borderRadius: interpolate(
         progress.get(),
@@ -49,7 +49,7 @@ export const FlyingCut = ({
   useEffect(() => {
     progress.set(
       withTiming(1, {
-        duration: FLIGHT_DURATION_MS,
+        duration: CUT_TRANSITION_DURATION_MS,
         easing: Easing.inOut(Easing.cubic),
       }),
     );
@@ -66,7 +66,7 @@ export const FlyingCut = ({
           transformOrigin: 'left top',
           pointerEvents: 'none',
         },
-        flightStyle,
+        transitionStyle,
       ]}
     >
       <CutThumbnail

@@ -1,7 +1,7 @@
 import { colord } from 'colord';
 
 import { PRESET_FRAMES } from './frame';
-import { chooseInkColor } from './inkColor';
+import { chooseTextColor } from './textColor';
 
 const TOP = 0.05;
 const BOTTOM = 0.95;
@@ -15,19 +15,18 @@ it.each([
   ['ocean', BOTTOM, 'dark'],
   ['film', BOTTOM, 'light'],
 ])(
-  'writes on the %s frame at %d of its height in %s ink',
+  'writes on the %s frame at %d of its height in %s text',
   (frameId, yFraction, expectedTone) => {
-    const inkColor = chooseInkColor(PRESET_FRAMES[frameId], yFraction);
+    const textColor = chooseTextColor(PRESET_FRAMES[frameId], yFraction);
 
-    expect(colord(inkColor).isDark() ? 'dark' : 'light').toBe(expectedTone);
+    expect(colord(textColor).isDark() ? 'dark' : 'light').toBe(expectedTone);
   },
 );
 
-it('follows a gradient from light ink to dark ink', () => {
+it('follows a gradient from light text to dark text', () => {
   const frame = { style: 'gradient', colors: ['#000000', '#FFFFFF'] };
 
-  expect([chooseInkColor(frame, TOP), chooseInkColor(frame, BOTTOM)]).toEqual([
-    '#FFFFFF',
-    '#1A1A1A',
-  ]);
+  expect([chooseTextColor(frame, TOP), chooseTextColor(frame, BOTTOM)]).toEqual(
+    ['#FFFFFF', '#1A1A1A'],
+  );
 });
