@@ -20,7 +20,7 @@ const findLibraryManifests = (): string[] => {
 /**
  * Applies the rule of Gradle's manifest merger: the declaration with the highest priority decides.
  * Returns each remaining permission with its `maxSdkVersion`, or null without one. Manifests inside
- * Maven dependencies are not available here, so they are not counted.
+ * Maven dependencies are not in `node_modules`, so they are not counted.
  */
 export const readReleasePermissions = async (
   appSourceDirectory: string,

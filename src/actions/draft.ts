@@ -47,6 +47,11 @@ export const updateDraft = async (
   if (!isPersisted) showToast('error', i18n.t('persistence.draftNotSaved'));
 };
 
+export const setDraftStage = (
+  services: Services,
+  stage: Draft['stage'],
+): Promise<void> => updateDraft(services, (draft) => ({ ...draft, stage }));
+
 /**
  * Empties the store synchronously, then deletes the draft and its shots.
  * Never rejects: the next launch offers or deletes whatever remains.

@@ -21,8 +21,6 @@ interface Props {
   height: number;
   /** A sticker to leave out, because the Editor shows it as an overlay. */
   hiddenStickerIndex?: number | null;
-  /** Called when the photos and fonts for the current props are ready. */
-  onLoad?: () => void;
   /** Called when a cut or font cannot be loaded. A new `key` retries. */
   onError: (error: unknown) => void;
 }
@@ -34,7 +32,6 @@ export const StripPreview = ({
   width,
   height,
   hiddenStickerIndex,
-  onLoad,
   onError,
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -43,7 +40,6 @@ export const StripPreview = ({
   const assets = useStripAssets({
     design,
     sources,
-    onLoad,
     onError: (error) => {
       setHasFailed(true);
       onError(error);

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { loadLibrary } from '@/actions/loadLibrary';
 import { readStrip } from '@/actions/readStrip';
+import { startAbortableTask } from '@/helpers/startAbortableTask';
 import type { Strip } from '@/models/strip';
 import { useLibraryStore } from '@/stores/library.store';
 
@@ -31,14 +32,13 @@ export const useStrip = (stripId: string): StripState => {
 
   useEffect(() => {
     if (!summary) return undefined;
-    let isCurrent = true;
-    const finishRead = (strip: Strip | null): void => {
-      if (isCurrent) setResult({ stripId: summary.id, strip });
-    };
-    readStrip(services, summary.id).then(finishRead, () => finishRead(null));
-    return () => {
-      isCurrent = false;
-    };
+    return startAbortableTask(
+      async (signal) => {
+        const strip = await readStrip(services, summary.id);
+        if (!signal.aborted) setResult({ stripId: summary.id, strip });
+      },
+      () => setResult({ stripId: summary.id, strip: null }),
+    );
   }, [services, summary, retryCount]);
 
   const retry = (): void => {

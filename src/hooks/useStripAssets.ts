@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { startAbortableTask } from '@/helpers/startAbortableTask';
 import { getCaptionText } from '@/models/caption';
 import type { CellSource } from '@/models/cellSource';
 import type { Design } from '@/models/design';
@@ -14,7 +15,6 @@ const PREVIEW_SCALE = 1;
 interface Options {
   design: Design;
   sources: readonly (CellSource | null)[];
-  onLoad?: () => void;
   onError: (error: unknown) => void;
 }
 
@@ -22,7 +22,6 @@ interface Options {
 export const useStripAssets = ({
   design,
   sources,
-  onLoad,
   onError,
 }: Options): StripAssets | null => {
   const services = useServices();
@@ -35,30 +34,26 @@ export const useStripAssets = ({
     getCaptionText(caption),
   ]);
 
-  const loadAssets = useEffectEvent(() =>
-    loadStripAssets(services, design, sources, PREVIEW_SCALE),
-  );
-  const handleLoad = useEffectEvent((loadedAssets: StripAssets) => {
-    replaceAssets(loadedAssets);
-    onLoad?.();
+  const loadAssets = useEffectEvent(async (signal: AbortSignal) => {
+    const loadedAssets = await loadStripAssets(
+      services,
+      design,
+      sources,
+      PREVIEW_SCALE,
+    );
+    if (signal.aborted) loadedAssets.dispose();
+    else replaceAssets(loadedAssets);
   });
   const handleError = useEffectEvent(onError);
 
-  useEffect(() => {
-    let isCurrent = true;
-    loadAssets().then(
-      (loadedAssets) => {
-        if (isCurrent) handleLoad(loadedAssets);
-        else loadedAssets.dispose();
-      },
-      (error: unknown) => {
-        if (isCurrent) handleError(error);
-      },
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [requestKey]);
+  useEffect(
+    () =>
+      startAbortableTask(
+        (signal) => loadAssets(signal),
+        (error) => handleError(error),
+      ),
+    [requestKey],
+  );
 
   return assets;
 };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { parseJson } from '@/helpers/parseJson';
 
 import { BackupError, createUnreadableError } from './backupError';
+import { formatLocalDate } from './exportFileName';
 import { settingsSchema } from './settings';
 import { statsSchema } from './stats';
 import { idSchema } from './strip';
@@ -39,9 +40,5 @@ export const parseManifest = (text: string): Manifest => {
 };
 
 /** Returns a name such as `FourCut-backup-2027-01-10.zip`, with the local date. */
-export const formatBackupFileName = (date: Date): string => {
-  const localTime = new Date(
-    date.getTime() - date.getTimezoneOffset() * 60_000,
-  );
-  return `FourCut-backup-${localTime.toISOString().slice(0, 10)}.zip`;
-};
+export const formatBackupFileName = (date: Date): string =>
+  `FourCut-backup-${formatLocalDate(date)}.zip`;

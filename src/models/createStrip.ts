@@ -33,8 +33,8 @@ export const getCellShot = (draft: Draft, cellIndex: number): Shot => {
 };
 
 /**
- * Builds a record, and throws unless every cell is filled. Each call gives the images new file names, so that two versions of a
- * strip can share a directory and image views, which cache by URI, show the new one.
+ * Builds a record, and throws unless every cell is filled. Each call gives the images new file
+ * names, so two versions of a strip can share a directory, and image caches keyed by URI miss.
  */
 export const createStrip = (
   draft: Draft,

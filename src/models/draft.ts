@@ -118,13 +118,21 @@ export const getDraftDirectory = (draftId: string): string =>
 export const getShotPath = (draftId: string, filePath: string): string =>
   `${getDraftDirectory(draftId)}/${filePath}`;
 
+export const getShotSource = (
+  draftId: string,
+  { filePath, width, height }: Shot,
+  crop = DEFAULT_CROP,
+): CellSource => ({
+  path: getShotPath(draftId, filePath),
+  width,
+  height,
+  crop,
+});
+
 /** Returns the photo of each cell of the layout, with null for an empty cell. */
 export const getDraftCellSources = (draft: Draft): (CellSource | null)[] =>
   Array.from({ length: getCutCount(draft.design.layoutId) }, (_, index) => {
     const cell = draft.cells[index];
     const shot = cell && draft.shots[cell.shotIndex];
-    if (!shot) return null;
-    const { filePath, width, height } = shot;
-    const path = getShotPath(draft.id, filePath);
-    return { path, width, height, crop: cell.crop };
+    return shot ? getShotSource(draft.id, shot, cell.crop) : null;
   });

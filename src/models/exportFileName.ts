@@ -1,6 +1,10 @@
 const joinPadded = (values: number[], separator: string): string =>
   values.map((value) => String(value).padStart(2, '0')).join(separator);
 
+/** Returns the local date as `YYYY-MM-DD`. */
+export const formatLocalDate = (date: Date): string =>
+  joinPadded([date.getFullYear(), date.getMonth() + 1, date.getDate()], '-');
+
 /** Returns a name such as `FourCut-2027-01-10-161204.jpg` in local time, with `label` before the date. */
 export const formatExportFileName = (
   date: Date,
@@ -8,9 +12,8 @@ export const formatExportFileName = (
   label?: string,
 ): string => {
   const prefix = label ? `FourCut-${label}` : 'FourCut';
-  const day = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
   const time = [date.getHours(), date.getMinutes(), date.getSeconds()];
-  return `${prefix}-${joinPadded(day, '-')}-${joinPadded(time, '')}.${extension}`;
+  return `${prefix}-${formatLocalDate(date)}-${joinPadded(time, '')}.${extension}`;
 };
 
 /** A stored file, and the name under which it leaves the app. */

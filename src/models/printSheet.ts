@@ -1,4 +1,5 @@
 import type { Size } from '@/helpers/rect';
+import { splitIntoBatches } from '@/helpers/splitIntoBatches';
 
 import { type LayoutId, LAYOUTS } from './layout';
 
@@ -32,7 +33,5 @@ export const splitIntoSheets = <Strip>(
   while (repeatedStrips.length < sheetCount * tileCount) {
     repeatedStrips.push(...strips.slice(0, tileCount));
   }
-  return Array.from({ length: sheetCount }, (_, sheetIndex) =>
-    repeatedStrips.slice(sheetIndex * tileCount, (sheetIndex + 1) * tileCount),
-  );
+  return splitIntoBatches(repeatedStrips, tileCount).slice(0, sheetCount);
 };

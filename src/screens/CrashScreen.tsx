@@ -2,20 +2,18 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/Screen';
 
 export const CrashScreen = ({ retry }: ErrorBoundaryProps): ReactElement => {
   const { t } = useTranslation();
   return (
     <Screen>
-      <EmptyState
+      <ErrorState
         illustration="alert-circle-outline"
         title={t('crash.title')}
         message={t('crash.message')}
-        actions={[
-          { label: t('common.retry'), icon: 'refresh', onPress: retry },
-        ]}
+        onRetry={retry}
       />
     </Screen>
   );

@@ -6,11 +6,13 @@ import { DraftEditor } from '@/components/editor/DraftEditor';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { useOpenCameraAction } from '@/components/useOpenCameraAction';
 import { useEditorDraft } from '@/hooks/editor/useEditorDraft';
 
 export const EditorScreen = (): ReactElement => {
   const { t } = useTranslation();
   const router = useRouter();
+  const openCameraAction = useOpenCameraAction();
   const draft = useEditorDraft();
 
   if (draft) return <DraftEditor key={draft.id} draft={draft} />;
@@ -22,11 +24,7 @@ export const EditorScreen = (): ReactElement => {
         title={t('editor.empty.title')}
         message={t('editor.empty.message')}
         actions={[
-          {
-            label: t('common.openCamera'),
-            icon: 'camera',
-            onPress: () => router.dismissTo('/'),
-          },
+          openCameraAction,
           {
             label: t('common.goToLibrary'),
             onPress: () => router.replace('/library'),

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,12 +9,13 @@ import { Header } from '@/components/Header';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { StripNotFoundState } from '@/components/StripNotFoundState';
+import { useOpenCameraAction } from '@/components/useOpenCameraAction';
 import { useStrip } from '@/hooks/useStrip';
 import { MIN_GIF_CUT_COUNT } from '@/models/gif';
 
 export const GifScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openCameraAction = useOpenCameraAction();
   const { id } = useLocalSearchParams<{ id: string }>();
   const state = useStrip(id);
 
@@ -39,13 +40,7 @@ export const GifScreen = (): ReactElement => {
           illustration="animation-play-outline"
           title={t('gif.oneCutTitle')}
           message={t('gif.oneCutMessage')}
-          actions={[
-            {
-              label: t('common.openCamera'),
-              icon: 'camera',
-              onPress: () => router.dismissTo('/'),
-            },
-          ]}
+          actions={[openCameraAction]}
         />
       )}
     </Screen>

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,18 +8,21 @@ import { LibraryBrowser } from '@/components/library/LibraryBrowser';
 import { LibraryErrorState } from '@/components/library/LibraryErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
+import { useOpenCameraAction } from '@/components/useOpenCameraAction';
 import { useLibraryStore } from '@/stores/library.store';
 
 export const LibraryScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openCameraAction = useOpenCameraAction();
   const { status, summaries } = useLibraryStore();
-  const openCamera = (): void => router.dismissTo('/');
 
   if (status === 'ready' && summaries.length > 0) {
     return (
       <Screen>
-        <LibraryBrowser summaries={summaries} onOpenCamera={openCamera} />
+        <LibraryBrowser
+          summaries={summaries}
+          onOpenCamera={openCameraAction.onPress}
+        />
       </Screen>
     );
   }
@@ -34,13 +36,7 @@ export const LibraryScreen = (): ReactElement => {
           illustration={<BlankStripsIllustration />}
           title={t('library.emptyTitle')}
           message={t('library.emptyMessage')}
-          actions={[
-            {
-              label: t('common.openCamera'),
-              icon: 'camera',
-              onPress: openCamera,
-            },
-          ]}
+          actions={[openCameraAction]}
         />
       )}
     </Screen>

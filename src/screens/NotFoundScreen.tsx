@@ -1,14 +1,14 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { useOpenCameraAction } from '@/components/useOpenCameraAction';
 
 export const NotFoundScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openCameraAction = useOpenCameraAction();
   return (
     <Screen>
       <Header />
@@ -16,13 +16,7 @@ export const NotFoundScreen = (): ReactElement => {
         illustration="link-variant-off"
         title={t('notFound.title')}
         message={t('notFound.message')}
-        actions={[
-          {
-            label: t('common.openCamera'),
-            icon: 'camera',
-            onPress: () => router.dismissTo('/'),
-          },
-        ]}
+        actions={[openCameraAction]}
       />
     </Screen>
   );

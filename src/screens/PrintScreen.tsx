@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,13 +10,14 @@ import { LoadingState } from '@/components/LoadingState';
 import { PrintComposer } from '@/components/print/PrintComposer';
 import { StripPicker } from '@/components/print/StripPicker';
 import { Screen } from '@/components/Screen';
+import { useOpenCameraAction } from '@/components/useOpenCameraAction';
 import { usePrintJob } from '@/hooks/print/usePrintJob';
 import { useBackGuard } from '@/hooks/useBackGuard';
 import { useLibraryStore } from '@/stores/library.store';
 
 export const PrintScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openCameraAction = useOpenCameraAction();
   // A link that repeats the parameter gives an array, which `String` also joins with commas.
   const { ids = '' } = useLocalSearchParams();
   const job = usePrintJob(String(ids).split(','));
@@ -72,13 +73,7 @@ export const PrintScreen = (): ReactElement => {
           illustration={<BlankStripsIllustration />}
           title={t('library.emptyTitle')}
           message={t('print.noStripsMessage')}
-          actions={[
-            {
-              label: t('common.openCamera'),
-              icon: 'camera',
-              onPress: () => router.dismissTo('/'),
-            },
-          ]}
+          actions={[openCameraAction]}
         />
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { useIsFocused, useRouter } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,11 +6,12 @@ import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { DraftReview } from '@/components/review/DraftReview';
 import { Screen } from '@/components/Screen';
+import { useOpenCameraAction } from '@/components/useOpenCameraAction';
 import { useDraftStore } from '@/stores/draft.store';
 
 export const ReviewScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openCameraAction = useOpenCameraAction();
   const isFocused = useIsFocused();
   // Out of focus it keeps its last draft, so that it does not redraw for each change in the Editor.
   const currentDraft = useDraftStore((state) =>
@@ -33,13 +34,7 @@ export const ReviewScreen = (): ReactElement => {
         illustration="image-multiple-outline"
         title={t('review.emptyTitle')}
         message={t('review.emptyMessage')}
-        actions={[
-          {
-            label: t('common.openCamera'),
-            icon: 'camera',
-            onPress: () => router.dismissTo('/'),
-          },
-        ]}
+        actions={[openCameraAction]}
       />
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { RankingCard } from '@/components/stats/RankingCard';
 import { StatTile } from '@/components/stats/StatTile';
 import { StorageCard } from '@/components/stats/StorageCard';
+import { useOpenCameraAction } from '@/components/useOpenCameraAction';
 import { FRAME_IDS, resolveFrame } from '@/models/frame';
 import { LAYOUT_IDS } from '@/models/layout';
 import { rankCounts } from '@/models/rankCounts';
@@ -18,7 +18,7 @@ import { useStatsStore } from '@/stores/stats.store';
 
 const EmptyRankings = (): ReactElement => {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openCameraAction = useOpenCameraAction();
   return (
     <View className="items-center gap-2 rounded-card bg-surface p-6">
       <View className="mb-2 flex-row items-end gap-3">
@@ -42,12 +42,7 @@ const EmptyRankings = (): ReactElement => {
       <AppText color="muted" className="text-center">
         {t('stats.emptyMessage')}
       </AppText>
-      <Button
-        icon="camera"
-        label={t('common.openCamera')}
-        onPress={() => router.dismissTo('/')}
-        className="mt-3"
-      />
+      <Button {...openCameraAction} className="mt-3" />
     </View>
   );
 };

@@ -13,3 +13,6 @@ export const useDraftStore = create<DraftState>(() => ({
   draft: null,
   isResumePending: false,
 }));
+
+export const dismissResumePrompt = (): void =>
+  useDraftStore.setState({ isResumePending: false });

@@ -1,12 +1,12 @@
 import { createSession } from '@/models/camera/session';
-import { useDraftStore } from '@/stores/draft.store';
+import { dismissResumePrompt } from '@/stores/draft.store';
 import { useSessionStore } from '@/stores/session.store';
 import { useSettingsStore } from '@/stores/settings.store';
 
 /** Makes the Camera wait for the shutter and then replace the draft's shot at `shotIndex`. */
 export const startRetake = (shotIndex: number): void => {
   const settings = useSettingsStore.getState();
-  useDraftStore.setState({ isResumePending: false });
+  dismissResumePrompt();
   useSessionStore.setState({
     session: createSession({
       timer: settings,

@@ -7,7 +7,7 @@ import { createDraft, type Draft } from '@/models/draft';
 import { getCutCount } from '@/models/layout';
 import type { Services } from '@/services/services';
 import { getCameraController } from '@/stores/camera.store';
-import { useDraftStore } from '@/stores/draft.store';
+import { dismissResumePrompt } from '@/stores/draft.store';
 import {
   dismissLowStorageWarning,
   dispatchSessionEvent,
@@ -95,7 +95,7 @@ export const startSessionOnLowStorage = (services: Services): Promise<void> => {
 
 /** Continues a paused session, or the shooting of a draft found at launch. The timer starts with a new lead-in. */
 export const resumeSession = (draft: Draft): void => {
-  useDraftStore.setState({ isResumePending: false });
+  dismissResumePrompt();
   if (useSessionStore.getState().session) {
     dispatchSessionEvent({ type: 'resume' });
   } else {

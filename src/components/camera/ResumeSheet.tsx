@@ -10,14 +10,14 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useServices } from '@/hooks/useServices';
 import { isRetake } from '@/models/camera/session';
 import type { Draft } from '@/models/draft';
-import { useDraftStore } from '@/stores/draft.store';
+import { dismissResumePrompt, useDraftStore } from '@/stores/draft.store';
 import { useSessionStore } from '@/stores/session.store';
 
 import { ShotSlots } from './ShotSlots';
 
 /** Opens the screens that the draft had reached, so that Back leads where it did before. */
 const reopenDraft = ({ stage, sourceStripId }: Draft): void => {
-  useDraftStore.setState({ isResumePending: false });
+  dismissResumePrompt();
   if (sourceStripId === null) router.push('/review');
   if (stage === 'editing') router.push('/editor');
 };

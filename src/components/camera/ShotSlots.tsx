@@ -7,8 +7,7 @@ import {
   computeBalancedRowWidth,
   computeSlotSize,
 } from '@/models/camera/slotSize';
-import { DEFAULT_CROP } from '@/models/crop';
-import { getShotPath } from '@/models/draft';
+import { getShotSource } from '@/models/draft';
 import { LAYOUTS } from '@/models/layout';
 import { useDraftStore } from '@/stores/draft.store';
 import { useSessionStore } from '@/stores/session.store';
@@ -50,14 +49,7 @@ const SlotGrid = ({
         <ShotSlot
           key={index}
           number={index + 1}
-          source={
-            shot && {
-              path: getShotPath(draft.id, shot.filePath),
-              width: shot.width,
-              height: shot.height,
-              crop: DEFAULT_CROP,
-            }
-          }
+          source={shot && getShotSource(draft.id, shot)}
           size={slotSize}
           isCurrent={index === currentIndex}
           cropRef={cropRef}

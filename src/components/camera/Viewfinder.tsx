@@ -18,9 +18,9 @@ import { useSessionStore } from '@/stores/session.store';
 import { CameraFeed } from './CameraFeed';
 import { CameraStatusOverlay } from './CameraStatusOverlay';
 import { CountdownRing } from './CountdownRing';
-import { CropMask } from './CropMask';
 import { LayoutOverlay } from './LayoutOverlay';
 import { PoseIdea } from './PoseIdea';
+import { ViewfinderOutline } from './ViewfinderOutline';
 import { ViewfinderSliders } from './ViewfinderSliders';
 import { WaitingHint } from './WaitingHint';
 
@@ -66,7 +66,8 @@ export const Viewfinder = ({ cropRef, isAdjustable }: Props): ReactElement => {
           <CameraFeed previewRect={geometry?.previewRect ?? null} />
 
           {geometry && (
-            <CropMask
+            <ViewfinderOutline
+              size={{ width, height: geometry.height }}
               cropRect={geometry.cropRect}
               cropRef={cropRef}
               isScreenTorchOn={usesScreenTorch}

@@ -22,7 +22,7 @@ import { computeStripViewport } from '@/models/editor/stickerGeometry';
 import { LAYOUTS } from '@/models/layout';
 
 import { AppText } from '../AppText';
-import { CropMask } from './CropMask';
+import { CropGrid } from './CropGrid';
 
 /** The space under the cell for the hint, in points. */
 const HINT_HEIGHT = 28;
@@ -115,7 +115,7 @@ export const CropCanvas = ({
             }}
           />
         </Animated.View>
-        <CropMask size={size} cellRect={{ x, y, width, height }} />
+        <CropGrid size={size} cellRect={{ x, y, width, height }} />
         <AppText
           size="xs"
           className="absolute inset-x-2 text-center"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
 
 interface Props {
   onRetry: () => void;
@@ -10,13 +10,11 @@ interface Props {
 export const GifUnreadableState = ({ onRetry }: Props): ReactElement => {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <ErrorState
       illustration="image-broken-variant"
       title={t('gif.unreadableTitle')}
       message={t('gif.unreadableMessage')}
-      actions={[
-        { label: t('common.retry'), icon: 'refresh', onPress: onRetry },
-      ]}
+      onRetry={onRetry}
     />
   );
 };

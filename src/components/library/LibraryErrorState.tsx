@@ -2,24 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { loadLibrary } from '@/actions/loadLibrary';
-import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
 import { useServices } from '@/hooks/useServices';
 
 export const LibraryErrorState = (): ReactElement => {
   const { t } = useTranslation();
   const services = useServices();
   return (
-    <EmptyState
+    <ErrorState
       illustration="folder-alert-outline"
       title={t('library.errorTitle')}
       message={t('library.errorMessage')}
-      actions={[
-        {
-          label: t('common.retry'),
-          icon: 'refresh',
-          onPress: () => void loadLibrary(services),
-        },
-      ]}
+      onRetry={() => void loadLibrary(services)}
     />
   );
 };

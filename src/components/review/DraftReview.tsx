@@ -2,7 +2,7 @@ import { useFocusEffect, useRouter } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { discardDraft, updateDraft } from '@/actions/draft';
+import { discardDraft, setDraftStage, updateDraft } from '@/actions/draft';
 import { startRetake } from '@/actions/session/startRetake';
 import { useBackGuard } from '@/hooks/useBackGuard';
 import { useServices } from '@/hooks/useServices';
@@ -13,7 +13,7 @@ import {
   hasExtraShots,
   toggleShotPick,
 } from '@/models/shotPicking';
-import { useDraftStore } from '@/stores/draft.store';
+import { dismissResumePrompt } from '@/stores/draft.store';
 import { showToast } from '@/stores/toast.store';
 
 import { AppText } from '../AppText';
@@ -44,11 +44,8 @@ export const DraftReview = ({ draft }: Props): ReactElement => {
   useBackGuard(true, openDiscardSheet);
   useFocusEffect(
     useCallback(() => {
-      useDraftStore.setState({ isResumePending: false });
-      void updateDraft(services, (current) => ({
-        ...current,
-        stage: 'review',
-      }));
+      dismissResumePrompt();
+      void setDraftStage(services, 'review');
     }, [services]),
   );
 
@@ -69,7 +66,7 @@ export const DraftReview = ({ draft }: Props): ReactElement => {
   };
 
   const handleFinish = (): void => {
-    void updateDraft(services, (current) => ({ ...current, stage: 'editing' }));
+    void setDraftStage(services, 'editing');
     router.navigate('/editor');
   };
 

@@ -5,8 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { computeContainedRect } from '@/helpers/rect';
 import { useElementSize } from '@/hooks/useElementSize';
 import { useIsWide } from '@/hooks/useIsWide';
-import { DEFAULT_CROP } from '@/models/crop';
-import { type Draft, getShotPath } from '@/models/draft';
+import { type Draft, getShotSource } from '@/models/draft';
 import { LAYOUTS } from '@/models/layout';
 import { findCellIndex, hasExtraShots } from '@/models/shotPicking';
 
@@ -58,11 +57,11 @@ export const ShotRow = ({
     const shot = draft.shots[shotIndex];
     if (!shot) return null;
     const cellIndex = findCellIndex(draft, shotIndex);
-    const crop = draft.cells[cellIndex]?.crop ?? DEFAULT_CROP;
+    const crop = draft.cells[cellIndex]?.crop;
     return (
       <ShotTile
         key={shotIndex}
-        source={{ ...shot, path: getShotPath(draft.id, shot.filePath), crop }}
+        source={getShotSource(draft.id, shot, crop)}
         size={{ width, height }}
         number={index + 1}
         action={action}

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { startAbortableTask } from '@/helpers/startAbortableTask';
 import type { CellSource } from '@/models/cellSource';
 import {
   type FilterThumbnailUris,
@@ -24,20 +25,20 @@ export const useFilterThumbnails = (
     hasFailed: false,
   });
   const sourceKey = JSON.stringify(source);
-  const renderThumbnails = useEffectEvent(
-    () => source && renderFilterThumbnails(services, source),
-  );
+  const renderThumbnails = useEffectEvent(async (signal: AbortSignal) => {
+    if (!source) return;
+    const uris = await renderFilterThumbnails(services, source);
+    if (!signal.aborted) setThumbnails({ uris, hasFailed: false });
+  });
 
-  useEffect(() => {
-    let isCurrent = true;
-    renderThumbnails()?.then(
-      (uris) => isCurrent && setThumbnails({ uris, hasFailed: false }),
-      () => isCurrent && setThumbnails({ uris: null, hasFailed: true }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [sourceKey]);
+  useEffect(
+    () =>
+      startAbortableTask(
+        (signal) => renderThumbnails(signal),
+        () => setThumbnails({ uris: null, hasFailed: true }),
+      ),
+    [sourceKey],
+  );
 
   return thumbnails;
 };

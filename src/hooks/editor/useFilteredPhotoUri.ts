@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { runBestEffort } from '@/helpers/runBestEffort';
+import { startAbortableTask } from '@/helpers/startAbortableTask';
 import type { CellSource } from '@/models/cellSource';
 import type { FilterId } from '@/models/filter';
 import { renderPhotoUri } from '@/rendering/renderPhotoUri';
@@ -20,19 +20,18 @@ export const useFilteredPhotoUri = (
 
   useEffect(() => {
     if (filterId === 'none') return undefined;
-    let isCurrent = true;
-    // After a failure the unfiltered photo stays, which is enough to choose a crop.
-    void runBestEffort(async () => {
-      const uri = await renderPhotoUri(
-        services,
-        { path, width, height },
-        filterId,
-      );
-      if (isCurrent) setResult({ key, uri });
-    });
-    return () => {
-      isCurrent = false;
-    };
+    return startAbortableTask(
+      async (signal) => {
+        const uri = await renderPhotoUri(
+          services,
+          { path, width, height },
+          filterId,
+        );
+        if (!signal.aborted) setResult({ key, uri });
+      },
+      // The unfiltered photo is enough to choose a crop.
+      () => setResult(null),
+    );
   }, [services, key, path, width, height, filterId]);
 
   return result?.key === key ? result.uri : services.files.getUri(path);

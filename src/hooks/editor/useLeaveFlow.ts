@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { discardDraft, updateDraft } from '@/actions/draft';
+import { discardDraft, setDraftStage } from '@/actions/draft';
 import { hasUnsavedChanges } from '@/actions/editor/hasUnsavedChanges';
 import type { Draft } from '@/models/draft';
 
@@ -33,7 +33,7 @@ export const useLeaveFlow = (draft: Draft): LeaveFlow => {
   };
 
   const returnToReview = (): void => {
-    void updateDraft(services, (current) => ({ ...current, stage: 'review' }));
+    void setDraftStage(services, 'review');
     // After a restart Review is not in the stack, and it then replaces the Editor.
     router.dismissTo('/review');
   };

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { getStripCellSources } from '@/actions/stripPaths';
 import { runWithDisposalAsync } from '@/helpers/disposal';
+import { startAbortableTask } from '@/helpers/startAbortableTask';
 import type { FilterId } from '@/models/filter';
 import { computeGifSize } from '@/models/gif';
 import type { Strip } from '@/models/strip';
@@ -28,17 +29,16 @@ export const useGifPreviewFrames = (
 
   useEffect(() => {
     if (hasFailed) return undefined;
-    let isCurrent = true;
     const size = computeGifSize(strip.layoutId);
 
-    const loadFrames = async (): Promise<void> => {
+    const loadFrames = async (signal: AbortSignal): Promise<void> => {
       for (const [index, source] of getStripCellSources(strip).entries()) {
         const uri = await runWithDisposalAsync(async (track) =>
           encodeDataUri(
             track(await loadFilteredImage(services, source, size, filterId)),
           ),
         );
-        if (!isCurrent) return;
+        if (signal.aborted) return;
         setUris((previousUris) => [
           ...previousUris.slice(0, index),
           uri,
@@ -47,10 +47,7 @@ export const useGifPreviewFrames = (
       }
     };
 
-    loadFrames().catch(() => isCurrent && setHasFailed(true));
-    return () => {
-      isCurrent = false;
-    };
+    return startAbortableTask(loadFrames, () => setHasFailed(true));
   }, [services, strip, filterId, hasFailed]);
 
   return { uris, hasFailed, retry: () => setHasFailed(false) };

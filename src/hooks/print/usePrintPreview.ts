@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { loadPrintTiles, loadTileImage } from '@/actions/print/loadPrintTiles';
 import { runWithDisposalAsync } from '@/helpers/disposal';
+import { startAbortableTask } from '@/helpers/startAbortableTask';
 import type { PrintTile } from '@/models/printTile';
 import type { Strip } from '@/models/strip';
 import { encodeDataUri } from '@/rendering/encodeDataUri';
@@ -37,15 +38,14 @@ export const usePrintPreview = (
 
   useEffect(() => {
     if (failure) return undefined;
-    let isCurrent = true;
 
-    const renderTiles = async (): Promise<void> => {
-      if (!isCurrent) return;
+    const renderTiles = async (signal: AbortSignal): Promise<void> => {
+      if (signal.aborted) return;
       const loadedTiles = await loadPrintTiles(services, initialStripIds);
       setTiles(loadedTiles);
       const uris = new Map<string, string>();
       for (const tile of loadedTiles) {
-        if (!isCurrent) return;
+        if (signal.aborted) return;
         if (uris.has(tile.strip.id)) continue;
         const uri = await runWithDisposalAsync(async (track) =>
           encodeDataUri(
@@ -57,12 +57,10 @@ export const usePrintPreview = (
       }
     };
 
-    mutex
-      .runExclusive(renderTiles)
-      .catch((error: unknown) => isCurrent && setFailure({ error }));
-    return () => {
-      isCurrent = false;
-    };
+    return startAbortableTask(
+      (signal) => mutex.runExclusive(() => renderTiles(signal)),
+      (error) => setFailure({ error }),
+    );
   }, [services, initialStripIds, mutex, failure]);
 
   return { tiles, uriByStripId, failure, retry: () => setFailure(null) };

@@ -5,6 +5,8 @@ import Svg, { Path } from 'react-native-svg';
 import type { Rect, Size } from '@/helpers/rect';
 import { colors } from '@/theme/tokens';
 
+import { CropMask } from '../CropMask';
+
 const THIRDS = [1 / 3, 2 / 3];
 
 interface Props {
@@ -13,9 +15,8 @@ interface Props {
 }
 
 /** Dims everything outside `cellRect`, and draws thirds inside it. */
-export const CropMask = ({ size, cellRect }: Props): ReactElement => {
+export const CropGrid = ({ size, cellRect }: Props): ReactElement => {
   const { x, y, width, height } = cellRect;
-  const outsidePath = `M0 0H${size.width}V${size.height}H0ZM${x} ${y}h${width}v${height}h${-width}Z`;
   const gridPath = THIRDS.map(
     (fraction) =>
       `M${x + width * fraction} ${y}v${height}M${x} ${y + height * fraction}h${width}`,
@@ -23,13 +24,13 @@ export const CropMask = ({ size, cellRect }: Props): ReactElement => {
 
   return (
     <View aria-hidden className="absolute inset-0 pointer-events-none">
+      <CropMask
+        size={size}
+        cropRect={cellRect}
+        color="background"
+        opacity={0.7}
+      />
       <Svg {...size}>
-        <Path
-          d={outsidePath}
-          fill={colors.background}
-          fillOpacity={0.7}
-          fillRule="evenodd"
-        />
         <Path
           d={gridPath}
           fill="none"

@@ -2,12 +2,14 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Rect } from '@/helpers/rect';
+import type { Rect, Size } from '@/helpers/rect';
 
+import { CropMask } from '../CropMask';
 import { getAbsoluteStyle } from './getAbsoluteStyle';
 
 interface Props {
-  /** Centred in the viewfinder. */
+  /** The size of the viewfinder. */
+  size: Size;
   cropRect: Rect;
   cropRef: Ref<View>;
   /** Makes the surroundings white, to light the face. */
@@ -15,31 +17,20 @@ interface Props {
 }
 
 /** Outlines what the cell keeps and dims the rest. */
-export const CropMask = ({
+export const ViewfinderOutline = ({
+  size,
   cropRect,
   cropRef,
   isScreenTorchOn,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { x, y, height } = cropRect;
-  const shadeClass = `absolute ${isScreenTorchOn ? 'bg-white' : 'bg-black/55'}`;
   return (
     <View className="absolute inset-0 pointer-events-none">
-      <View
-        className={shadeClass}
-        style={{ left: 0, right: 0, top: 0, height: y }}
-      />
-      <View
-        className={shadeClass}
-        style={{ left: 0, right: 0, top: y + height, bottom: 0 }}
-      />
-      <View
-        className={shadeClass}
-        style={{ left: 0, width: x, top: y, height }}
-      />
-      <View
-        className={shadeClass}
-        style={{ right: 0, width: x, top: y, height }}
+      <CropMask
+        size={size}
+        cropRect={cropRect}
+        color={isScreenTorchOn ? 'white' : 'black'}
+        opacity={isScreenTorchOn ? 1 : 0.55}
       />
       <View
         ref={cropRef}
