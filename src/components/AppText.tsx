@@ -42,6 +42,7 @@ export const AppText = ({
 }: Props): ReactElement => (
   <Text
     maxFontSizeMultiplier={1.5}
+    lineBreakStrategyIOS="hangul-word"
     className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}
     {...textProps}
   />

@@ -51,7 +51,7 @@ export const EmptyState = ({
             >
               {title}
             </AppText>
-            <AppText color="muted" className="text-center">
+            <AppText color="muted" className="max-w-72 self-center text-center">
               {message}
             </AppText>
           </View>

@@ -25,6 +25,8 @@ import { AppText } from './AppText';
 export const SHEET_ANIMATION_MS = 220;
 
 const MAX_SHEET_WIDTH = 520;
+/** In points. It must exceed 0, because the library ignores a move to position 0 after a rotation. */
+const TOP_GAP = 8;
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 
 export interface SheetProps {
@@ -39,6 +41,9 @@ export interface SheetProps {
 const SheetHandle = (): ReactElement => (
   <View className="my-2.5 h-1 w-9 self-center rounded-full bg-outline" />
 );
+
+/** Replaces the handle on a sheet that cannot be dragged away. */
+const SheetTopSpacer = (): ReactElement => <View className="h-5" />;
 
 const SheetBackground = (): ReactElement => (
   <View
@@ -120,10 +125,11 @@ export const SheetSurface = (props: SheetProps): ReactElement => {
         activeOffsetY={[-12, 12]}
         failOffsetX={[-8, 8]}
         keyboardBlurBehavior="restore"
-        topInset={insets.top + 8}
+        topInset={insets.top}
+        maxDynamicContentSize={frame.height - insets.top - TOP_GAP}
         backdropComponent={renderBackdrop}
         backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
+        handleComponent={isDismissible ? SheetHandle : SheetTopSpacer}
         onClose={isOpen ? onClose : undefined}
         style={{
           marginHorizontal: Math.max(0, (frame.width - MAX_SHEET_WIDTH) / 2),

@@ -3,12 +3,13 @@ import { buildStrip } from '@test/buildStrip';
 import { buildGridItems, computeColumnCount } from './stripGrid';
 
 test.each([
-  [320, 3],
-  [390, 3],
-  [750, 6],
-  [1180, 9],
-])('a width of %i points has %i columns', (width, expectedCount) => {
-  expect(computeColumnCount(width)).toBe(expectedCount);
+  [320, 568, 3],
+  [390, 844, 3],
+  [750, 390, 6],
+  [820, 1180, 4],
+  [1180, 820, 5],
+])('%i×%i points has %i columns', (width, height, expectedCount) => {
+  expect(computeColumnCount({ width, height })).toBe(expectedCount);
 });
 
 test('starts a new row under each date header', () => {

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { OpenedBackup } from '@/actions/backup/openBackup';
 import type { RestoreMode } from '@/actions/backup/restoreBackup';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Sheet } from '@/components/Sheet';
@@ -14,6 +13,7 @@ import { useLibraryStore } from '@/stores/library.store';
 
 import { formatContents } from './formatContents';
 import { IconHeading } from './IconHeading';
+import { RestoreModeButton } from './RestoreModeButton';
 
 interface Props {
   /** Null closes the sheets. */
@@ -46,7 +46,7 @@ export const RestoreChoiceSheets = ({
         title={t('backup.restore.choiceTitle')}
       >
         {backup && (
-          <View className="gap-4">
+          <View className="gap-2.5">
             <View className="rounded-card bg-background p-3">
               <IconHeading
                 icon="folder-zip-outline"
@@ -62,29 +62,25 @@ export const RestoreChoiceSheets = ({
                 )}
               />
             </View>
-            <View className="gap-2">
-              <Button
-                label={t('backup.restore.merge')}
-                onPress={() => chooseMode('merge')}
-              />
-              <AppText size="xs" color="muted" className="px-2 text-center">
-                {t('backup.restore.mergeHint')}
-              </AppText>
-            </View>
-            <View className="gap-2">
-              <Button
-                variant="secondary"
-                label={t('backup.restore.replace')}
-                onPress={() =>
-                  count > 0 ? setIsConfirming(true) : chooseMode('replace')
-                }
-              />
-              <AppText size="xs" color="muted" className="px-2 text-center">
-                {count > 0
+            <RestoreModeButton
+              isPrimary
+              icon="image-plus"
+              label={t('backup.restore.merge')}
+              description={t('backup.restore.mergeHint')}
+              onPress={() => chooseMode('merge')}
+            />
+            <RestoreModeButton
+              icon="swap-horizontal"
+              label={t('backup.restore.replace')}
+              description={
+                count > 0
                   ? t('backup.restore.replaceHint', { count })
-                  : t('backup.restore.replaceEmptyHint')}
-              </AppText>
-            </View>
+                  : t('backup.restore.replaceEmptyHint')
+              }
+              onPress={() =>
+                count > 0 ? setIsConfirming(true) : chooseMode('replace')
+              }
+            />
             <Button
               variant="secondary"
               label={t('common.cancel')}

@@ -72,7 +72,11 @@ export const FilterSheet = <Id extends string>({
                 }}
                 className={`grow items-center rounded-tile border-2 px-0.5 py-2 ${isSelected ? 'border-accent bg-accentSurface' : idleClass}`}
               >
-                <View className="mb-1.5 h-12 justify-center">{picture}</View>
+                <View
+                  className={`mb-1.5 h-12 justify-center ${stripCount > 0 ? 'opacity-100' : 'opacity-40'}`}
+                >
+                  {picture}
+                </View>
                 <AppText
                   size="xs"
                   weight="bold"

@@ -60,7 +60,8 @@ export const LibraryHeader = ({
           {isSingleRow && filterBar}
           {isNarrow ? (
             <IconButton
-              icon={selection.isAllSelected ? 'select-off' : 'select-all'}
+              icon="check-all"
+              color={selection.isAllSelected ? 'accent' : 'foreground'}
               label={toggleAllLabel}
               onPress={selection.toggleAllStrips}
             />

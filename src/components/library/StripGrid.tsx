@@ -39,9 +39,11 @@ export const StripGrid = memo(function StripGrid({
 }: Props): ReactElement {
   const locale = useDateLocale();
   const { left, right } = useSafeAreaInsets();
-  const columnCount = computeColumnCount(
-    useSafeAreaFrame().width - left - right,
-  );
+  const { width, height } = useSafeAreaFrame();
+  const columnCount = computeColumnCount({
+    width: width - left - right,
+    height,
+  });
   const items = useMemo(
     () => buildGridItems(summaries, columnCount),
     [summaries, columnCount],

@@ -52,7 +52,7 @@ export const PrintComposer = ({ job, onChooseStrips }: Props): ReactElement => {
             onRemoveStrip={job.removeStrip}
             onChooseStrips={onChooseStrips}
           />
-          <Row isWrapping icon="view-grid-outline" label={t('print.perSheet')}>
+          <Row icon="view-grid-outline" label={t('print.perSheet')}>
             <SegmentedControl
               label={t('print.perSheet')}
               options={TILE_COUNTS}
