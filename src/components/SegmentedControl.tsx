@@ -11,6 +11,11 @@ interface Props<Value> {
   getOptionLabel: (option: Value) => string;
   value: Value;
   onChange: (value: Value) => void;
+  /**
+   * Spreads the options over the control's width, which `className` or a column must set.
+   * In a row without that width, Yoga would give growing options the whole row.
+   */
+  isStretched?: boolean;
   className?: string;
 }
 
@@ -20,6 +25,7 @@ export const SegmentedControl = <Value extends string | number>({
   getOptionLabel,
   value,
   onChange,
+  isStretched = false,
   className = '',
 }: Props<Value>): ReactElement => (
   <View
@@ -34,7 +40,7 @@ export const SegmentedControl = <Value extends string | number>({
         role="radio"
         aria-checked={option === value}
         onPress={() => onChange(option)}
-        className="min-h-11 min-w-11 shrink grow py-1.5"
+        className={`min-h-11 min-w-11 shrink py-1.5 ${isStretched ? 'grow' : 'grow-0'}`}
       >
         <View
           className={`grow justify-center rounded-[10px] px-2.5 ${option === value ? 'bg-outline' : 'bg-transparent'}`}
@@ -42,6 +48,7 @@ export const SegmentedControl = <Value extends string | number>({
           <AppText
             size="sm"
             color={option === value ? 'foreground' : 'muted'}
+            maxFontSizeMultiplier={1.3}
             className="text-center"
           >
             {getOptionLabel(option)}

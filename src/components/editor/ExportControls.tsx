@@ -32,22 +32,24 @@ export const ExportControls = ({ edit }: Props): ReactElement => {
         description={t('editor.layout.pixelSize', { width, height })}
       >
         <SegmentedControl
+          isStretched
           label={t('editor.layout.scale')}
           options={EXPORT_SCALES}
           getOptionLabel={(scale) => t('editor.layout.scaleValue', { scale })}
           value={exportOptions.scale}
           onChange={(scale) => commitEdit(setExportOptions({ scale }))}
-          className="min-w-32"
+          className="w-32"
         />
       </Row>
       <Row label={t('editor.layout.format')}>
         <SegmentedControl
+          isStretched
           label={t('editor.layout.format')}
           options={IMAGE_FORMATS}
           getOptionLabel={(format) => format.toUpperCase()}
           value={exportOptions.format}
           onChange={(format) => commitEdit(setExportOptions({ format }))}
-          className="min-w-32"
+          className="w-32"
         />
       </Row>
       <SwitchRow

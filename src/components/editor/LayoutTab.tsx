@@ -22,6 +22,7 @@ export const LayoutTab = ({ edit }: Props): ReactElement => {
     <>
       <View className="px-3.5">
         <SegmentedControl
+          isStretched
           label={t('editor.layout.sectionsLabel')}
           options={SECTIONS}
           getOptionLabel={(name) => t(`editor.layout.sections.${name}`)}

@@ -50,6 +50,7 @@ export const StoryPreview = ({
 
   const file = storyImage.status === 'ready' ? storyImage.file : null;
   const height = Math.min(frame.height * 0.55, MAX_PREVIEW_HEIGHT);
+  const buttonClass = isLandscape ? 'grow-0' : 'grow';
   return (
     <View
       className={`items-center gap-5 ${isLandscape ? 'flex-row px-1' : 'flex-col'}`}
@@ -80,14 +81,14 @@ export const StoryPreview = ({
           label={t('common.save')}
           disabled={!file}
           onPress={() => file && void saveFiles([file])}
-          className="grow"
+          className={buttonClass}
         />
         <Button
           icon="share-variant-outline"
           label={t('common.share')}
           disabled={!file}
           onPress={() => file && void shareFiles([file])}
-          className="grow"
+          className={buttonClass}
         />
       </View>
     </View>
