@@ -35,6 +35,6 @@ export const reportLayout = async (size = { width: 390, height: 500 }) => {
 
 /** Moves a slider one step, as a screen reader's swipe does. */
 export const adjustSlider = (name, actionName) =>
-  fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
     nativeEvent: { actionName },
   });

@@ -52,7 +52,8 @@ export const Slider = ({
   return (
     <View
       accessible
-      role="slider"
+      // iOS has no trait for `role="slider"`, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={stepCount}

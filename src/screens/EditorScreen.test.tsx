@@ -15,7 +15,7 @@ import { getShotPath } from '@/models/draft';
 const FAMILY_EMOJI = '👩‍👩‍👧';
 
 const getNativeSlider = (name) =>
-  screen.getByRole('slider', { name }).findByProps({ tapToSeek: true });
+  screen.getByRole('adjustable', { name }).findByProps({ tapToSeek: true });
 
 const dragSlider = async (name, values) => {
   for (const value of values) {
@@ -148,7 +148,7 @@ describe('the Layout tab', () => {
     await pressControl('tab', 'Layout');
 
     expect(
-      screen.getByRole('slider', { name: 'Margin' }),
+      screen.getByRole('adjustable', { name: 'Margin' }),
     ).toHaveAccessibilityValue({ text: '70' });
   });
 });

@@ -31,7 +31,7 @@ describe('SettingsScreen', () => {
     await advanceTime(0);
 
     expect(
-      screen.getByRole('slider', { name: 'Lead-in' }),
+      screen.getByRole('adjustable', { name: 'Lead-in' }),
     ).toHaveAccessibilityValue({ text: '4 s' });
   });
 
