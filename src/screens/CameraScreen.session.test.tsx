@@ -153,6 +153,16 @@ test('a volume key does nothing while a sheet is open', async () => {
   expect(getPhase()).toBeUndefined();
 });
 
+test('a volume key does nothing while the photo picker is open', async () => {
+  const services = await openCamera();
+  services.photoPicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+  await pressButton('Import photos');
+
+  await pressVolumeKey(services);
+
+  expect(getPhase()).toBeUndefined();
+});
+
 test.each(['keepScreenAwake', 'lockOrientation'])(
   '%s lasts as long as the session',
   async (requestName) => {

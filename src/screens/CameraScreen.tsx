@@ -22,7 +22,7 @@ export const CameraScreen = (): ReactElement => {
   const services = useServices();
   const { usePermission } = services.camera;
   const permission = usePermission();
-  const { startImport, importSheets } = useImportPhotos();
+  const { startImport, isImporting, importSheets } = useImportPhotos();
   const hasSession = useSessionStore(({ session }) => session !== null);
   const cameraFault = useCameraStore(({ status: { type } }) =>
     type === 'unavailable' || type === 'failed' ? type : null,
@@ -51,7 +51,11 @@ export const CameraScreen = (): ReactElement => {
           key={attemptCount}
           style={{ flex: 1, display: cameraFault ? 'none' : 'flex' }}
         >
-          <Booth onImport={startImport} onCancel={handleCancel} />
+          <Booth
+            isImporting={isImporting}
+            onImport={startImport}
+            onCancel={handleCancel}
+          />
         </View>
       )}
       {blockedReason && (

@@ -24,12 +24,18 @@ import { ShutterBar } from './ShutterBar';
 import { Viewfinder } from './Viewfinder';
 
 interface Props {
+  /** Releases the volume keys, because iOS keeps the app active behind its photo picker. */
+  isImporting: boolean;
   onImport: () => void;
   onCancel: () => void;
 }
 
 /** The viewfinder and its controls. Rotating changes only their direction, so the camera keeps running. */
-export const Booth = ({ onImport, onCancel }: Props): ReactElement => {
+export const Booth = ({
+  isImporting,
+  onImport,
+  onCancel,
+}: Props): ReactElement => {
   const services = useServices();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
@@ -46,10 +52,13 @@ export const Booth = ({ onImport, onCancel }: Props): ReactElement => {
   );
   const cropRef = useRef<View>(null);
 
-  useVolumeKey(isFocused && isAppActive && isCameraRunning, () => {
-    if (useSheetStore.getState().openSheetCount === 0)
-      void pressShutter(services);
-  });
+  useVolumeKey(
+    isFocused && isAppActive && isCameraRunning && !isImporting,
+    () => {
+      if (useSheetStore.getState().openSheetCount === 0)
+        void pressShutter(services);
+    },
+  );
 
   return (
     <Screen background="surface">

@@ -21,6 +21,8 @@ import { ImportLayoutSheet } from './ImportLayoutSheet';
 interface ImportControls {
   /** Opens the system photo picker, and then Review. */
   startImport: () => void;
+  /** True while the picker is open or its photos are being converted. */
+  isImporting: boolean;
   importSheets: ReactElement;
 }
 
@@ -29,6 +31,7 @@ export const useImportPhotos = (): ImportControls => {
   const router = useRouter();
   const services = useServices();
   const isRunningRef = useRef(false);
+  const [isImporting, setIsImporting] = useState(false);
   const [progress, setProgress] = useState<number | null>(null);
   const [incompleteImport, setIncompleteImport] = useState<PhotoImport | null>(
     null,
@@ -37,6 +40,7 @@ export const useImportPhotos = (): ImportControls => {
   const runStep = async (step: () => Promise<void>): Promise<void> => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
+    setIsImporting(true);
     try {
       await step();
     } catch {
@@ -47,6 +51,7 @@ export const useImportPhotos = (): ImportControls => {
       );
     } finally {
       isRunningRef.current = false;
+      setIsImporting(false);
       setProgress(null);
     }
   };
@@ -119,5 +124,5 @@ export const useImportPhotos = (): ImportControls => {
       />
     </>
   );
-  return { startImport, importSheets };
+  return { startImport, isImporting, importSheets };
 };
