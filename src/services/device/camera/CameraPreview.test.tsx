@@ -9,6 +9,7 @@ import {
   VisionCamera,
 } from '@test/device/visionCameraMock';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { CameraPreview } from './CameraPreview';
 
@@ -48,6 +49,13 @@ const startPreview = async (...args) => {
   await renderPreview(...args);
   emitEvent('onStarted');
   return getStatus().controller;
+};
+
+const rotateWindow = () => {
+  const { width, height, ...metrics } = Dimensions.get('window');
+  act(() =>
+    Dimensions.set({ window: { ...metrics, width: height, height: width } }),
+  );
 };
 
 describe('status', () => {
@@ -103,6 +111,18 @@ describe('status', () => {
     screen.rerender(createPreview({ facing: 'back' }));
 
     expect(getStatus()).toEqual({ type: 'starting' });
+  });
+
+  it.each([
+    ['ios', 'starting'],
+    ['android', 'running'],
+  ])('after a rotation on %s is %s', async (os, expectedType) => {
+    setPlatform(os);
+    await startPreview();
+
+    rotateWindow();
+
+    expect(getStatus().type).toBe(expectedType);
   });
 });
 
