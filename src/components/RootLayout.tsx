@@ -30,7 +30,7 @@ export const RootLayout = (): ReactElement | null => {
       <ThemeProvider value={NAVIGATION_THEME}>
         <StatusBar style="light" />
         <PortalProvider>
-          {/* Android has no modal flag for screen readers; iOS uses the sheet's aria-modal. */}
+          {/* Android has no modal flag for screen readers; iOS uses the sheet's own. */}
           <View
             collapsable={false}
             className="flex-1"
@@ -41,6 +41,8 @@ export const RootLayout = (): ReactElement | null => {
             <Stack
               screenOptions={{
                 headerShown: false,
+                // iOS 26 would go back on any swipe to the right, such as on a slider or in the Viewer.
+                fullScreenGestureEnabled: false,
                 animation: isMotionReduced ? 'fade' : 'default',
               }}
             />

@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useId, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { registerOpenSheet } from '@/stores/sheet.store';
@@ -32,7 +33,12 @@ export const Sheet = (props: SheetProps): ReactElement | null => {
 
   useAndroidBack(isOpen, () => props.onClose?.());
 
-  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    // A tap on a button leaves a field focused, and its keyboard would cover the sheet.
+    Keyboard.dismiss();
+    return registerOpenSheet();
+  }, [isOpen]);
 
   // A timer unmounts it, because the library ignores `close()` until it has measured the content.
   useEffect(() => {

@@ -106,6 +106,8 @@ export const SheetSurface = (props: SheetProps): ReactElement => {
     <View
       role="dialog"
       aria-modal={isOpen}
+      // A View does not pass `aria-modal` on to iOS.
+      accessibilityViewIsModal={isOpen}
       aria-label={title}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
