@@ -11,10 +11,12 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { useSessionStore } from '@/stores/session.store';
 
+import { WelcomeIllustration } from './WelcomeIllustration';
+
 export type BlockedReason = 'requestable' | 'denied' | 'unavailable' | 'failed';
 
-const ICONS = {
-  requestable: 'camera-outline',
+const ILLUSTRATIONS = {
+  requestable: <WelcomeIllustration />,
   denied: 'camera-off-outline',
   unavailable: 'camera-off-outline',
   failed: 'alert-circle-outline',
@@ -79,7 +81,7 @@ export const CameraBlockedState = ({
         )}
       </View>
       <EmptyState
-        illustration={ICONS[reason]}
+        illustration={ILLUSTRATIONS[reason]}
         title={t(`camera.blocked.${reason}.title`)}
         message={t(`camera.blocked.${reason}.message`)}
         actions={[...recoveryActions[reason], ...fallbackActions]}

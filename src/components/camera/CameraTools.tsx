@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { updateSettings } from '@/actions/updateSettings';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
+import { useIsNarrow } from '@/hooks/camera/useIsNarrow';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { useCameraStore } from '@/stores/camera.store';
@@ -15,15 +15,12 @@ import { useSettingsStore } from '@/stores/settings.store';
 import { FlashButton } from './FlashButton';
 import { TimerSheet } from './TimerSheet';
 
-/** A narrower bar has no room for the timer's icon beside its longest text. */
-const MIN_REGULAR_WIDTH = 360;
-
 /** The tools between sessions: a bar in portrait, and a rail in landscape. */
 export const CameraTools = (): ReactElement => {
   const { t } = useTranslation();
   const services = useServices();
   const isLandscape = useIsLandscape();
-  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrow();
   const { leadInSec, intervalSec, mirrorFront } = useSettingsStore();
   const isFrontCamera = useCameraStore(
     ({ capabilities }) => capabilities?.facing === 'front',

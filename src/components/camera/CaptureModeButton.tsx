@@ -28,11 +28,11 @@ export const CaptureModeButton = (): ReactElement => {
       accessibilityHint={t(`camera.mode.${mode}Hint`)}
       pressedScale={0.9}
       onPress={handlePress}
-      className="h-[52px] min-w-[52px] items-center justify-center rounded-full bg-control px-1.5"
+      className="size-14 items-center justify-center rounded-full bg-control"
     >
       <Icon
         name={isAuto ? 'timer-play-outline' : 'gesture-tap'}
-        size={20}
+        size={18}
         color={color}
       />
       <AppText size="xs" color={color} allowFontScaling={false}>

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import { useIsNarrow } from '@/hooks/camera/useIsNarrow';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useDraftStore } from '@/stores/draft.store';
 import { useSessionStore } from '@/stores/session.store';
@@ -28,6 +29,7 @@ interface Props {
 export const SessionBar = ({ isAdjustable, onCancel }: Props): ReactElement => {
   const { t } = useTranslation();
   const isLandscape = useIsLandscape();
+  const isNarrow = useIsNarrow();
   const total = useDraftStore(({ draft }) => draft?.shots.length ?? 0);
   const retakeIndex = useSessionStore(
     ({ session }) => session?.retakeIndex ?? null,
@@ -56,7 +58,7 @@ export const SessionBar = ({ isAdjustable, onCancel }: Props): ReactElement => {
       {retakeIndex !== null && !isLandscape ? (
         <AppText
           role="heading"
-          size="lg"
+          size={isNarrow ? 'base' : 'lg'}
           weight="extrabold"
           maxFontSizeMultiplier={1}
           className="shrink text-center"

@@ -5,7 +5,9 @@ import type { Size } from '@/helpers/rect';
 import { useElementSize } from '@/hooks/useElementSize';
 import {
   computeBalancedRowWidth,
+  computeFirstVisibleIndex,
   computeSlotSize,
+  computeVisibleSlotCount,
 } from '@/models/camera/slotSize';
 import { getShotSource } from '@/models/draft';
 import { LAYOUTS } from '@/models/layout';
@@ -33,11 +35,26 @@ const SlotGrid = ({
 
   const { shots } = draft;
   const { cell } = LAYOUTS[draft.design.layoutId];
-  const slotSize = computeSlotSize(areaSize, cell, shots.length, GAP);
+  const visibleCount = computeVisibleSlotCount(
+    areaSize,
+    cell,
+    shots.length,
+    GAP,
+  );
+  const firstIndex = computeFirstVisibleIndex(
+    shots.length,
+    visibleCount,
+    currentIndex ?? shots.filter(Boolean).length,
+  );
+  const visibleShots = [...shots.entries()].slice(
+    firstIndex,
+    firstIndex + visibleCount,
+  );
+  const slotSize = computeSlotSize(areaSize, cell, visibleCount, GAP);
   const width = computeBalancedRowWidth(
     areaSize.width,
     slotSize.width,
-    shots.length,
+    visibleCount,
     GAP,
   );
   return (
@@ -45,7 +62,7 @@ const SlotGrid = ({
       className="flex-row flex-wrap justify-center"
       style={{ width, gap: GAP }}
     >
-      {shots.map((shot, index) => (
+      {visibleShots.map(([index, shot]) => (
         <ShotSlot
           key={index}
           number={index + 1}
@@ -59,7 +76,7 @@ const SlotGrid = ({
   );
 };
 
-/** One slot for each shot of the draft, as large as the parent allows. */
+/** One slot for each shot of the draft, as large as the parent allows. If too many, those around the current shot. */
 export const ShotSlots = ({ cropRef }: Props): ReactElement => {
   const [areaSize, handleLayout] = useElementSize();
   return (

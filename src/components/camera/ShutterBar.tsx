@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
+import { clamp } from '@/helpers/clamp';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import { CaptureModeButton } from './CaptureModeButton';
 import { LibraryButton } from './LibraryButton';
 import { ShutterButton } from './ShutterButton';
 import { SwitchCameraButton } from './SwitchCameraButton';
+
+/** In portrait: the bar's share of the screen's height, and its limits in points. */
+const BAR_HEIGHT = { fraction: 0.125, min: 92, max: 124 };
 
 interface Props {
   hasSession: boolean;
@@ -27,12 +32,18 @@ export const ShutterBar = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const isLandscape = useIsLandscape();
+  const barHeight = clamp(
+    useSafeAreaFrame().height * BAR_HEIGHT.fraction,
+    BAR_HEIGHT.min,
+    BAR_HEIGHT.max,
+  );
   const directionClass = isLandscape ? 'flex-col-reverse' : 'flex-row';
   const groupClass = `flex-1 items-center justify-evenly ${directionClass}`;
 
   return (
     <View
-      className={`items-center self-center ${directionClass} ${isLandscape ? 'h-full max-h-[440px] w-[92px]' : 'h-[92px] max-h-none w-full max-w-[440px]'}`}
+      className={`items-center self-center ${directionClass} ${isLandscape ? 'h-full max-h-[440px] w-[92px]' : 'h-auto max-h-none w-full max-w-[440px]'}`}
+      style={!isLandscape && { height: barHeight }}
     >
       <View className={groupClass}>
         {!hasSession && (
