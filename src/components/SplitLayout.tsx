@@ -1,8 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useIsWide } from '@/hooks/useIsWide';
+
+/** The sidebar's share of the screen's width, and its limit in points. */
+const SIDEBAR_WIDTH = { fraction: 0.6, max: 392 };
+const SIDEBAR_MARGIN = 16;
+
+const PANEL_CLASSES = {
+  docked: 'max-h-[60%] rounded-t-panel',
+  floating: 'mt-3 max-h-[60%] w-[700px] self-center rounded-panel',
+  sidebar: 'max-h-[520px] flex-1 self-end rounded-panel',
+};
 
 interface Props {
   header: ReactNode;
@@ -13,8 +27,9 @@ interface Props {
 }
 
 /**
- * A picture above its controls, or beside them when the screen is wide.
- * Both arrangements are one tree, so that rotating the phone remounts nothing.
+ * A picture above its controls, whose panel floats on a tablet. In landscape the header and the panel
+ * form a sidebar, and the picture takes the full height.
+ * All arrangements are one tree, so that rotating the device remounts nothing.
  */
 export const SplitLayout = ({
   header,
@@ -22,22 +37,43 @@ export const SplitLayout = ({
   children,
 }: Props): ReactElement => {
   const isWide = useIsWide();
-  const bottomPadding = Math.max(useSafeAreaInsets().bottom, 8);
+  const isLandscape = useIsLandscape();
+  const frame = useSafeAreaFrame();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, 8);
+  const portraitPanel = isWide ? 'floating' : 'docked';
+  const sidebarWidth = Math.min(
+    frame.width * SIDEBAR_WIDTH.fraction,
+    SIDEBAR_WIDTH.max,
+  );
+
   return (
-    <>
-      {header}
+    <View
+      className="flex-1 justify-center"
+      style={{ marginBottom: isWide ? bottomInset : 0 }}
+    >
       <View
-        className={`flex-1 ${isWide ? 'flex-row' : 'flex-col'}`}
-        style={{ paddingBottom: isWide ? bottomPadding : 0 }}
+        style={isLandscape && { width: sidebarWidth, alignSelf: 'flex-end' }}
       >
-        <View className="flex-1">{picture}</View>
-        <View
-          className={`overflow-hidden bg-surface ${isWide ? 'mr-4 max-h-full w-[360px] max-w-[55%] self-center rounded-panel' : 'max-h-[60%] rounded-t-panel'}`}
-          style={{ paddingBottom: isWide ? 8 : bottomPadding }}
-        >
-          {children}
-        </View>
+        {header}
       </View>
-    </>
+      <View
+        className={isLandscape ? 'absolute bottom-0 left-0 top-2' : 'flex-1'}
+        style={isLandscape && { right: sidebarWidth }}
+      >
+        {picture}
+      </View>
+      <View
+        className={`overflow-hidden bg-surface ${PANEL_CLASSES[isLandscape ? 'sidebar' : portraitPanel]}`}
+        style={[
+          { paddingBottom: isWide ? 8 : bottomInset },
+          isLandscape && {
+            width: sidebarWidth - SIDEBAR_MARGIN,
+            marginRight: SIDEBAR_MARGIN,
+          },
+        ]}
+      >
+        {children}
+      </View>
+    </View>
   );
 };

@@ -43,7 +43,7 @@ export const CaptionField = ({ text, autoFocus }: Props): ReactElement => {
   };
 
   return (
-    <View className="gap-1 px-3 py-1">
+    <View className="gap-1 px-4 py-1">
       <View className="flex-row items-center rounded-tile border border-outline bg-background pr-3">
         <TextInput
           aria-label={t('editor.caption.text')}

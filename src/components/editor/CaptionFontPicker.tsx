@@ -9,7 +9,7 @@ import { type Caption, CAPTION_FONTS } from '@/models/caption';
 import { fontFamilies } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
-import { PressableScale } from '../PressableScale';
+import { CaptionOption } from './CaptionOption';
 
 const SAMPLE_FONTS = { PlayfairDisplay, DancingScript };
 const SAMPLE_FAMILIES = [
@@ -31,26 +31,25 @@ export const CaptionFontPicker = ({ value, onChange }: Props): ReactElement => {
     <View
       role="radiogroup"
       aria-label={t('editor.caption.font')}
-      className="grow flex-row gap-1.5"
+      className="w-36 grow-[3] flex-row gap-1.5"
     >
       {CAPTION_FONTS.map((font) => (
-        <PressableScale
+        <CaptionOption
           key={font}
-          role="radio"
-          aria-label={t(`editor.caption.fonts.${font}`)}
-          aria-checked={font === value}
+          label={t(`editor.caption.fonts.${font}`)}
+          isSelected={font === value}
           onPress={() => onChange(font)}
-          className={`min-h-11 min-w-11 flex-1 items-center justify-center rounded-tile ${font === value ? 'bg-accentSurface' : 'bg-control'}`}
         >
           <AppText
             size="lg"
             color={font === value ? 'accent' : 'foreground'}
             maxFontSizeMultiplier={1.2}
+
             style={{ fontFamily: SAMPLE_FAMILIES[areFontsLoaded ? font : 0] }}
           >
             {t('editor.caption.fontSample')}
           </AppText>
-        </PressableScale>
+        </CaptionOption>
       ))}
     </View>
   );

@@ -3,17 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
-import {
-  type Caption,
-  CAPTION_MODES,
-  CAPTION_POSITIONS,
-} from '@/models/caption';
+import { type Caption, CAPTION_MODES } from '@/models/caption';
 import { setCaption } from '@/models/editor/edit';
 
 import { Chip } from '../Chip';
-import { SegmentedControl } from '../SegmentedControl';
 import { CaptionField } from './CaptionField';
 import { CaptionFontPicker } from './CaptionFontPicker';
+import { CaptionPositionPicker } from './CaptionPositionPicker';
 import { OptionList } from './OptionList';
 
 interface Props {
@@ -39,7 +35,12 @@ export const CaptionTab = ({
   return (
     <View className="gap-1">
       {!isKeyboardVisible && (
-        <OptionList label={t('editor.caption.mode')}>
+        <OptionList
+          label={t('editor.caption.mode')}
+          initialScrollFraction={
+            CAPTION_MODES.indexOf(caption.mode) / CAPTION_MODES.length
+          }
+        >
           {CAPTION_MODES.map((mode) => (
             <Chip
               key={mode}
@@ -58,20 +59,14 @@ export const CaptionTab = ({
         />
       )}
       {!isKeyboardVisible && (
-        <View className="flex-row flex-wrap gap-x-2 gap-y-1 px-3 pt-1">
+        <View className="flex-row gap-4 px-4 py-1">
           <CaptionFontPicker
             value={caption.font}
             onChange={(font) => commitEdit(setCaption({ font }))}
           />
-          <SegmentedControl
-            label={t('editor.caption.position')}
-            options={CAPTION_POSITIONS}
-            getOptionLabel={(position) =>
-              t(`editor.caption.positions.${position}`)
-            }
+          <CaptionPositionPicker
             value={caption.position}
             onChange={(position) => commitEdit(setCaption({ position }))}
-            className="grow"
           />
         </View>
       )}

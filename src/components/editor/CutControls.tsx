@@ -22,7 +22,7 @@ export const CutControls = ({ selectedLayoutId }: Props): ReactElement => {
   const { t } = useTranslation();
   const commitEdit = useCommitEdit();
   return (
-    <View className="gap-1">
+    <View className="gap-3">
       <OptionList label={t('editor.tabs.layout')}>
         {getCompatibleLayoutIds(selectedLayoutId).map((layoutId) => (
           <OptionTile

@@ -20,7 +20,7 @@ export const EditSlider = ({
   const commitEdit = useCommitEdit();
   return (
     <View className="flex-row items-center gap-2 px-4">
-      <AppText aria-hidden size="sm" className="min-w-[72px]">
+      <AppText aria-hidden size="sm" className="min-w-20">
         {sliderProps.label}
       </AppText>
       <View className="flex-1">
@@ -34,7 +34,7 @@ export const EditSlider = ({
         aria-hidden
         size="sm"
         color="muted"
-        className="min-w-9 text-right"
+        className="min-w-10 text-right"
       >
         {sliderProps.valueText}
       </AppText>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useElementSize } from '@/hooks/useElementSize';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { type Draft, getDraftCellSources } from '@/models/draft';
 import { useEditorStore } from '@/stores/editor.store';
 
@@ -28,16 +27,11 @@ export const EditorCanvas = ({
   const tool = useEditorStore((state) => state.tool);
   const [size, handleLayout] = useElementSize();
   const [hasFailed, setHasFailed] = useState(false);
-  const isLandscape = useIsLandscape();
   const cutSource =
     tool?.name === 'cut' && getDraftCellSources(draft)[tool.cellIndex];
 
   return (
-    <View
-      onLayout={handleLayout}
-      // In landscape, the strip also takes the empty middle of the header.
-      className={`flex-1 overflow-hidden ${isLandscape ? '-mt-[60px] ml-16 mr-2' : 'm-0'}`}
-    >
+    <View onLayout={handleLayout} className="flex-1 overflow-hidden">
       {hasFailed && (
         <View className="flex-1 items-center justify-center gap-2 px-6">
           <Icon name="image-broken-variant" size={36} color="muted" />

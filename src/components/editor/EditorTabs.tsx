@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useIsKeyboardVisible } from '@/hooks/editor/useIsKeyboardVisible';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useIsWide } from '@/hooks/useIsWide';
 import { type Draft, getDraftCellSources } from '@/models/draft';
 import { selectTab, useEditorStore } from '@/stores/editor.store';
@@ -22,8 +23,8 @@ const TABS = [
   { name: 'layout', icon: 'view-dashboard-outline' },
 ] as const;
 
-/** In points. Tabs share a height, so that the tab bar and the strip do not move between them. */
-const CONTENT_HEIGHTS = { belowStrip: 112, besideStrip: 284 };
+/** In points. Tabs share this height, so that the strip rarely resizes between them. */
+const MIN_CONTENT_HEIGHTS = { phone: 116, tablet: 208 };
 
 interface Props {
   draft: Draft;
@@ -33,10 +34,10 @@ export const EditorTabs = ({ draft }: Props): ReactElement => {
   const { t } = useTranslation();
   const tab = useEditorStore((state) => state.tab);
   const isWide = useIsWide();
+  const isLandscape = useIsLandscape();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { design } = draft;
-  const { belowStrip, besideStrip } = CONTENT_HEIGHTS;
-  const size = isWide ? { height: besideStrip } : { minHeight: belowStrip };
+  const minHeight = MIN_CONTENT_HEIGHTS[isWide ? 'tablet' : 'phone'];
 
   return (
     <>
@@ -44,8 +45,8 @@ export const EditorTabs = ({ draft }: Props): ReactElement => {
         key={tab}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        style={isKeyboardVisible ? undefined : size}
-        contentContainerClassName={`grow pb-1.5 pt-2 ${isWide ? 'justify-start' : 'justify-center'}`}
+        style={!isKeyboardVisible && !isLandscape && { minHeight }}
+        contentContainerClassName={`grow justify-center ${isLandscape ? 'pb-0 pt-1.5' : 'pb-1.5 pt-2.5'}`}
       >
         {tab === 'frame' && <FrameTab design={design} />}
         {tab === 'filter' && (

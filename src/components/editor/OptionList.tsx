@@ -8,7 +8,7 @@ interface Props {
   label?: string;
   /** Where the row starts, from 0 to 1, so that the selected option is in view. */
   initialScrollFraction?: number;
-  /** Keeps the one scrolling row beside the strip too. */
+  /** Keeps the one scrolling row on a wide screen too. */
   isSingleRow?: boolean;
   children: ReactNode;
 }
@@ -16,7 +16,7 @@ interface Props {
 /** How far from the leading edge the option at `initialScrollFraction` starts, in points. */
 const LEADING_OFFSET = 180;
 
-/** One row that scrolls under the strip, or wrapped rows beside it. */
+/** One row that scrolls, or wrapped rows on a wide screen. */
 export const OptionList = ({
   label,
   initialScrollFraction = 0,
@@ -30,7 +30,7 @@ export const OptionList = ({
     <View
       role={label === undefined ? undefined : 'radiogroup'}
       aria-label={label}
-      className={`flex-row items-center gap-x-1.5 px-3 ${isWrapping ? 'flex-wrap' : 'flex-nowrap'}`}
+      className={`flex-row items-center justify-center gap-x-1.5 ${isWrapping ? 'grow-0 flex-wrap px-3' : 'grow flex-nowrap px-4'}`}
     >
       {children}
     </View>
@@ -44,6 +44,7 @@ export const OptionList = ({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="grow-0"
+      contentContainerClassName="grow"
       onContentSizeChange={(contentWidth) =>
         scrollViewRef.current?.scrollTo({
           x: Math.max(0, initialScrollFraction * contentWidth - LEADING_OFFSET),

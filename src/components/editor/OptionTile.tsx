@@ -25,7 +25,7 @@ export const OptionTile = ({
     role="radio"
     aria-checked={isSelected}
     onPress={onPress}
-    className="items-center gap-1 py-1"
+    className="items-center gap-0.5 pb-0.5"
   >
     <View
       aria-hidden
@@ -38,7 +38,11 @@ export const OptionTile = ({
         {children}
       </View>
     </View>
-    <AppText size="xs" color={isSelected ? 'accent' : 'muted'}>
+    <AppText
+      className="px-0.5"
+      size="xs"
+      color={isSelected ? 'accent' : 'muted'}
+    >
       {label}
     </AppText>
   </PressableScale>

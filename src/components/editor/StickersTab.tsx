@@ -22,7 +22,7 @@ interface Props {
 export const StickersTab = ({ stickerCount }: Props): ReactElement => {
   const { t } = useTranslation();
   const services = useServices();
-  const glyphSize = useIsWide() ? 64 : 46;
+  const glyphSize = useIsWide() ? 60 : 46;
   const selectedIndex = useEditorStore((state) => state.selectedStickerIndex);
   const [setId, selectSet] = useState<StickerSetId>('hearts');
 
@@ -33,43 +33,46 @@ export const StickersTab = ({ stickerCount }: Props): ReactElement => {
 
   return (
     <View className="gap-1">
-      <View className="flex-row">
+      <OptionList label={t('editor.stickers.sets')}>
+        {STICKER_SET_IDS.map((id) => (
+          <Chip
+            key={id}
+            role="radio"
+            label={t(`stickers.sets.${id}`)}
+            isSelected={id === setId}
+            onPress={() => selectSet(id)}
+          />
+        ))}
+      </OptionList>
+      <View className="flex-row items-center">
         <View className="flex-1">
-          <OptionList label={t('editor.stickers.sets')}>
-            {STICKER_SET_IDS.map((id) => (
-              <Chip
-                key={id}
-                role="radio"
-                label={t(`stickers.sets.${id}`)}
-                isSelected={id === setId}
-                onPress={() => selectSet(id)}
-              />
+          <OptionList key={setId}>
+            {getGlyphIds(setId).map((glyphId) => (
+              <PressableScale
+                key={glyphId}
+                aria-label={t(`stickers.glyphs.${glyphId}`)}
+                pressedScale={0.85}
+                onPress={() => void addSticker(services, { setId, glyphId })}
+                className="p-0.5"
+              >
+                <StickerGlyph
+                  setId={setId}
+                  glyphId={glyphId}
+                  size={glyphSize}
+                />
+              </PressableScale>
             ))}
           </OptionList>
         </View>
-        {stickerCount > 0 && (
-          <View className="pl-2 pr-3">
-            <IconButton
-              icon="cursor-move"
-              label={t('editor.stickers.adjust')}
-              onPress={openStickerTool}
-            />
-          </View>
-        )}
+        <View className="border-l border-control pl-2 pr-4">
+          <IconButton
+            icon="cursor-move"
+            label={t('editor.stickers.adjust')}
+            disabled={stickerCount === 0}
+            onPress={openStickerTool}
+          />
+        </View>
       </View>
-      <OptionList key={setId}>
-        {getGlyphIds(setId).map((glyphId) => (
-          <PressableScale
-            key={glyphId}
-            aria-label={t(`stickers.glyphs.${glyphId}`)}
-            pressedScale={0.85}
-            onPress={() => void addSticker(services, { setId, glyphId })}
-            className="p-0.5"
-          >
-            <StickerGlyph setId={setId} glyphId={glyphId} size={glyphSize} />
-          </PressableScale>
-        ))}
-      </OptionList>
     </View>
   );
 };

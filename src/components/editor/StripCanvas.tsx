@@ -10,6 +10,7 @@ import { computeStripViewport } from '@/models/editor/stickerGeometry';
 import { computeStripGeometry } from '@/models/stripGeometry';
 import { useEditorStore } from '@/stores/editor.store';
 
+import { StripOutline } from '../StripOutline';
 import { StripPreview } from '../StripPreview';
 import { StickerSelection } from './StickerSelection';
 import { StripTargets } from './StripTargets';
@@ -52,11 +53,7 @@ export const StripCanvas = ({
           hiddenStickerIndex={selectedIndex}
           onError={onError}
         />
-        {/* Shows where a dark frame ends on the dark screen. */}
-        <View
-          className="absolute -inset-px border border-white/20"
-          style={{ borderRadius: design.radius * viewport.pointsPerPixel + 1 }}
-        />
+        <StripOutline radius={design.radius * viewport.pointsPerPixel} />
       </View>
       {isInteractive && (
         <GestureDetector gesture={canvasGesture}>

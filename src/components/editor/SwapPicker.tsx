@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { Size } from '@/helpers/rect';
 import { scaleSize } from '@/helpers/scaleSize';
@@ -13,7 +13,6 @@ import { showToast } from '@/stores/toast.store';
 import { AppText } from '../AppText';
 import { CutThumbnail } from '../CutThumbnail';
 import { PressableScale } from '../PressableScale';
-import { OptionList } from './OptionList';
 
 /** The shorter edge of a thumbnail, in points. */
 const THUMBNAIL_EDGE = 44;
@@ -47,29 +46,36 @@ export const SwapPicker = ({
   };
 
   return (
-    <OptionList>
-      <AppText aria-hidden size="sm" className="min-w-20 px-1">
+    <View className="flex-row items-center pl-4">
+      <AppText aria-hidden size="sm" className="min-w-[72px]">
         {t('editor.cut.swap')}
       </AppText>
-      {sources.map(
-        (source, index) =>
-          source &&
-          index !== cellIndex && (
-            <PressableScale
-              key={index}
-              aria-label={t('editor.cut.swapWith', { number: index + 1 })}
-              onPress={() => swapWithCell(index)}
-              className="py-1"
-            >
-              <CutThumbnail source={source} {...thumbnailSize} />
-              <View className="absolute left-0.5 top-1.5 min-w-4 items-center rounded-full bg-black/70 px-1">
-                <AppText size="xs" weight="bold">
-                  {index + 1}
-                </AppText>
-              </View>
-            </PressableScale>
-          ),
-      )}
-    </OptionList>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="ml-4"
+        contentContainerClassName="gap-1.5 pr-4"
+      >
+        {sources.map(
+          (source, index) =>
+            source &&
+            index !== cellIndex && (
+              <PressableScale
+                key={index}
+                aria-label={t('editor.cut.swapWith', { number: index + 1 })}
+                onPress={() => swapWithCell(index)}
+                className="py-1"
+              >
+                <CutThumbnail source={source} {...thumbnailSize} />
+                <View className="absolute left-0.5 top-1.5 min-w-4 items-center rounded-full bg-black/70 px-1">
+                  <AppText size="xs" weight="bold">
+                    {index + 1}
+                  </AppText>
+                </View>
+              </PressableScale>
+            ),
+        )}
+      </ScrollView>
+    </View>
   );
 };

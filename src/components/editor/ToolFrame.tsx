@@ -35,7 +35,7 @@ export const ToolFrame = ({ title, children }: Props): ReactElement => {
       </View>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerClassName="gap-2 pb-2"
+        contentContainerClassName="grow justify-center gap-2 pb-2"
       >
         {children}
       </ScrollView>

@@ -4,11 +4,14 @@ import { Pressable, View } from 'react-native';
 
 import { computeContainedRect } from '@/helpers/rect';
 import { useElementSize } from '@/hooks/useElementSize';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { type Draft, getDraftCellSources } from '@/models/draft';
 import { computeStripGeometry } from '@/models/stripGeometry';
 import { showToast } from '@/stores/toast.store';
 
+import { StripOutline } from '../StripOutline';
 import { StripPreview } from '../StripPreview';
+import { EmptyCellNumber } from './EmptyCellNumber';
 
 interface Props {
   draft: Draft;
@@ -21,10 +24,14 @@ export const ReviewStrip = ({ draft, onPressShot }: Props): ReactElement => {
   const [boxSize, handleLayout] = useElementSize();
   const geometry = computeStripGeometry(draft.design);
   const stripRect = boxSize && computeContainedRect(geometry, boxSize);
+  const isLandscape = useIsLandscape();
   const scale = (stripRect?.width ?? 0) / geometry.width;
 
   return (
-    <View onLayout={handleLayout} className="mx-4 mb-4 mt-1 flex-1">
+    <View
+      onLayout={handleLayout}
+      className={`mx-4 flex-1 ${isLandscape ? 'mb-0 mt-0' : 'mb-4 mt-1'}`}
+    >
       {stripRect && (
         <View
           accessible
@@ -40,24 +47,34 @@ export const ReviewStrip = ({ draft, onPressShot }: Props): ReactElement => {
             height={stripRect.height}
             onError={() => showToast('error', t('review.previewFailed'))}
           />
+          <StripOutline radius={draft.design.radius * scale} />
           {geometry.cellRects.map(({ x, y, width, height }, cellIndex) => {
             const cell = draft.cells[cellIndex];
             return (
-              cell && (
-                <Pressable
-                  key={cellIndex}
-                  aria-hidden
-                  tabIndex={-1}
-                  onPress={() => onPressShot(cell.shotIndex)}
-                  className="absolute active:bg-black/25"
-                  style={{
-                    left: x * scale,
-                    top: y * scale,
-                    width: width * scale,
-                    height: height * scale,
-                  }}
-                />
-              )
+              <View
+                key={cellIndex}
+                aria-hidden
+                className="absolute items-center justify-center"
+                style={{
+                  left: x * scale,
+                  top: y * scale,
+                  width: width * scale,
+                  height: height * scale,
+                }}
+              >
+                {cell ? (
+                  <Pressable
+                    tabIndex={-1}
+                    onPress={() => onPressShot(cell.shotIndex)}
+                    className="size-full active:bg-black/25"
+                  />
+                ) : (
+                  <EmptyCellNumber
+                    number={cellIndex + 1}
+                    isNext={cellIndex === draft.cells.length}
+                  />
+                )}
+              </View>
             );
           })}
         </View>
