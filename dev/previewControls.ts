@@ -1,6 +1,7 @@
 import { type Href, router } from 'expo-router';
 
 import { updateSettings } from '@/actions/updateSettings';
+import { i18n } from '@/i18n/i18n';
 import type { LanguageCode } from '@/models/language';
 import type { Settings } from '@/models/settings';
 import type { Services } from '@/services/services';
@@ -60,7 +61,11 @@ export const createPreviewControls = (
     getEvents,
     navigate: (path) => router.push(path as Href),
     updateSettings: (patch) => updateSettings(services, patch),
-    setLanguage: (language) => useSettingsStore.setState({ language }),
+    setLanguage: (language) => {
+      useSettingsStore.setState({ language });
+      // The crash screen replaces the root layout, which otherwise follows the setting.
+      void i18n.changeLanguage(language);
+    },
     seedStrips: (samples) => seedStrips(services, samples),
     seedDraft: (sample) => seedDraft(services, sample),
     listDirectory: files.listDirectory,

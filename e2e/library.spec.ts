@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 import { getButton } from './support/buttons';
 import { captureDownloads } from './support/downloads';
+import { waitUntilSettled } from './support/settle';
 import { expect, test } from './support/test';
 
 const getTiles = (page: Page): Locator => page.getByLabel(/, \d+ \w+ \d{4}/);
@@ -89,6 +90,39 @@ test('the grid mounts only the tiles near the screen among 5,000 strips', async 
   await expect(page.getByLabel(firstLabel!)).toHaveCount(0);
   await expect(getTiles(page).first()).toBeAttached();
   expect(await getTiles(page).count()).toBeLessThan(60);
+});
+
+test('the grid mounts no more tiles while the print sheet covers it', async ({
+  page,
+  app,
+}) => {
+  await app.launch({ path: '/library', strips: 300 });
+  await getButton(page, 'Select').click();
+  await getButton(page, 'Select all').click();
+
+  await getButton(page, 'Print').click();
+
+  await expect(page.getByText('Sheet 1 of 38')).toBeVisible();
+  expect(
+    await page.getByRole('checkbox', { includeHidden: true }).count(),
+  ).toBeLessThan(60);
+});
+
+test('a full-height sheet moves to the top of the screen after a rotation', async ({
+  page,
+  app,
+}) => {
+  await app.launch({ path: '/library', strips: 1 });
+  await getButton(page, 'Frame').click();
+  const title = page.getByRole('heading', { name: 'Frame' });
+  await expect(title).toBeInViewport();
+  await waitUntilSettled(page);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect
+    .poll(async () => (await title.boundingBox())?.y)
+    .toBeLessThan(60);
 });
 
 for (const [timezoneId, utcOffset] of [

@@ -23,10 +23,29 @@
       * {
         scrollbar-width: none;
       }
+      /* Matches the `hangul-word` line break strategy of the app's text on iOS. */
+      :lang(ko) {
+        word-break: keep-all;
+      }
       button,
       input,
       textarea {
         text-rendering: inherit;
+      }
+      /* A phone marks the focused text field with its caret alone. */
+      input,
+      textarea {
+        outline: none;
+      }
+
+      /*
+       * A covered screen keeps its layout on a phone. The browser's stack navigator removes it
+       * with `display: none`, where a virtualised list measures every row as 0 and mounts them all.
+       */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        opacity: 0;
       }
 
       /*
