@@ -2,11 +2,13 @@ import { expect, test as baseTest } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
 
-/** Notices from the browser and from the development builds of dependencies. */
+/** Notices from the browser and from dependencies. */
 const IGNORED_MESSAGES = [
   /GL Driver Message|software WebGL/,
   /props\.pointerEvents is deprecated/,
   /Reduced motion setting is enabled/,
+  // React logs the error that the crash scenario causes.
+  /Simulated render failure/,
 ];
 
 export const test = baseTest.extend<{ app: AppDriver }>({
