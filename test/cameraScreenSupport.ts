@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { updateSettings } from '@/actions/updateSettings';
 
@@ -24,11 +24,6 @@ export const openCamera = async ({
   return services;
 };
 
-export const pressButton = async (name) => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-};
-
 export const setAppStatus = (services, status) =>
   act(async () => services.system.setAppStatus(status));
 
@@ -39,3 +34,5 @@ export const pressVolumeKey = async (services) => {
   await act(async () => services.volume.sendKeyEvent());
   await advanceTime(700);
 };
+
+export { pressButton } from './controls';

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -11,15 +10,11 @@ import { getStripFilePath } from '@/actions/stripPaths';
 import { useDraftStore } from '@/stores/draft.store';
 import { useLibraryStore } from '@/stores/library.store';
 
+import { waitForUiUpdate } from './controls';
 import { createTestServices } from './createTestServices';
 import { decodeImage } from './images';
 import { advanceTime, renderApp, reportLayout } from './renderApp';
 import { seedDraft } from './seedStrips';
-
-/** Covers the frames that rendering yields between cuts. */
-const RENDER_DURATION_MS = 500;
-
-export const waitForRendering = () => advanceTime(RENDER_DURATION_MS);
 
 export const getDraft = () => useDraftStore.getState().draft;
 
@@ -29,20 +24,8 @@ export const openEditor = async (draftOptions) => {
   await seedDraft(services, draftOptions);
   await renderApp(services, '/editor');
   await reportLayout();
-  await waitForRendering();
+  await waitForUiUpdate();
   return services;
-};
-
-export const navigateTo = (href) => act(async () => router.push(href));
-
-export const pressControl = async (role, name) => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-};
-
-export const pressAndWait = async (name) => {
-  await pressControl('button', name);
-  await waitForRendering();
 };
 
 /** Drags a pan gesture from `origin` by `translation`, in points, over several events. */
@@ -74,3 +57,9 @@ export const readSavedStrip = async (services) => {
   );
   return { strip, image: await decodeImage(bytes) };
 };
+
+export {
+  pressButtonAndWait as pressAndWait,
+  pressControl,
+  waitForUiUpdate as waitForRendering,
+} from './controls';

@@ -12,7 +12,7 @@ import { UnreadableCutError } from '@/rendering/loadCellImage';
 import { createGifFile } from './createGifFile';
 import { getStripCellSources } from './stripPaths';
 
-const setUp = async (stripOverrides) => {
+const setUpStrip = async (stripOverrides) => {
   const services = createTestServices();
   const strip = await seedStrip(services, stripOverrides);
   const frameCache = new Map();
@@ -37,19 +37,19 @@ const identifyCuts = (gif) =>
 
 describe('createGifFile', () => {
   it('has one frame for each cut, in cut order', async () => {
-    const { createGif } = await setUp();
+    const { createGif } = await setUpStrip();
 
     expect(identifyCuts(await createGif())).toEqual([0, 1, 2, 3]);
   });
 
   it('has the aspect ratio of the cell and a longest edge of 720 px', async () => {
-    const { createGif } = await setUp({ layoutId: 'strip2' });
+    const { createGif } = await setUpStrip({ layoutId: 'strip2' });
 
     expect(await createGif()).toMatchObject({ width: 512, height: 720 });
   });
 
   it('omits the loop extension when the loop is off', async () => {
-    const { createGif } = await setUp({ layoutId: 'strip2' });
+    const { createGif } = await setUpStrip({ layoutId: 'strip2' });
 
     expect(await createGif({ isLooping: false })).toMatchObject({
       hasLoopExtension: false,
@@ -58,7 +58,7 @@ describe('createGifFile', () => {
   });
 
   it('returns through the cuts when playing back and forth', async () => {
-    const { createGif } = await setUp();
+    const { createGif } = await setUpStrip();
 
     expect(identifyCuts(await createGif({ isBackAndForth: true }))).toEqual([
       0, 1, 2, 3, 2, 1,
@@ -66,7 +66,7 @@ describe('createGifFile', () => {
   });
 
   it('gives every cached frame the new delay', async () => {
-    const { createGif } = await setUp({ layoutId: 'strip3' });
+    const { createGif } = await setUpStrip({ layoutId: 'strip3' });
     await createGif({ delayMs: 200 });
 
     const gif = await createGif({ delayMs: 2000 });
@@ -75,7 +75,7 @@ describe('createGifFile', () => {
   });
 
   it('applies a newly chosen filter in place of the cached frames', async () => {
-    const { createGif } = await setUp({ layoutId: 'strip2' });
+    const { createGif } = await setUpStrip({ layoutId: 'strip2' });
     await createGif();
 
     const gif = await createGif({ filterId: 'mono' });
@@ -85,7 +85,7 @@ describe('createGifFile', () => {
   });
 
   it('reads each cut once, whatever the playback', async () => {
-    const { services, createFile } = await setUp({ layoutId: 'strip3' });
+    const { services, createFile } = await setUpStrip({ layoutId: 'strip3' });
     const readBytes = jest.spyOn(services.files, 'readBytes');
 
     await createFile({ isBackAndForth: true });
@@ -95,7 +95,7 @@ describe('createGifFile', () => {
   });
 
   it('reports progress after each frame', async () => {
-    const { createFile } = await setUp({ layoutId: 'strip3' });
+    const { createFile } = await setUpStrip({ layoutId: 'strip3' });
     const onProgress = jest.fn();
 
     await createFile({}, { onProgress });
@@ -104,7 +104,7 @@ describe('createGifFile', () => {
   });
 
   it('stops at the current frame after an abort, and writes no file', async () => {
-    const { services, createFile } = await setUp();
+    const { services, createFile } = await setUpStrip();
     const controller = new AbortController();
     const onProgress = jest.fn(() => controller.abort());
 
@@ -119,14 +119,14 @@ describe('createGifFile', () => {
   });
 
   it('rejects when a cut is missing', async () => {
-    const { services, strip, createFile } = await setUp();
+    const { services, strip, createFile } = await setUpStrip();
     await services.files.delete(getStripCellSources(strip)[1].path);
 
     await expect(createFile()).rejects.toThrow(UnreadableCutError);
   });
 
   it('disposes every Skia object', async () => {
-    const { createFile } = await setUp({ layoutId: 'strip2' });
+    const { createFile } = await setUpStrip({ layoutId: 'strip2' });
     const watcher = watchSkiaObjects();
 
     await createFile().finally(watcher.stop);
@@ -135,7 +135,9 @@ describe('createGifFile', () => {
   });
 
   it('keeps nine noisy high-quality cuts under 5 MB', async () => {
-    const { services, strip, createFile } = await setUp({ layoutId: 'grid9' });
+    const { services, strip, createFile } = await setUpStrip({
+      layoutId: 'grid9',
+    });
     const noise = { type: 'gaussian', mean: 128, sigma: 60 };
     const noisyCut = await sharp({
       create: { width: 1800, height: 2400, channels: 3, noise },

@@ -3,18 +3,22 @@ import { CUT_COLORS, decodeImage, drawJpeg } from '@test/images';
 import { identifyCut } from '@test/output/cutColors';
 import { decodeGif } from '@test/output/decodeGif';
 import { seedDraft } from '@test/seedStrips';
+import { createBackupBytes, restoreBytes } from '@test/storage/backupFiles';
 
 import { DEFAULT_CROP } from '@/models/crop';
 import { getShotPath } from '@/models/draft';
 import { DEFAULT_GIF_PLAYBACK } from '@/models/gif';
 import { layOutSheet } from '@/models/printTile';
 import { computeStripGeometry } from '@/models/stripGeometry';
+import { exportStrip } from '@/rendering/exportStrip';
 
 import { createGifFile } from './createGifFile';
+import { deleteStrips } from './deleteStrips';
+import { updateDraft } from './draft';
 import { createPrintFiles } from './print/createPrintFiles';
 import { readStrip } from './readStrip';
 import { saveStrip } from './saveStrip';
-import { getStripFilePath } from './stripPaths';
+import { getStripCellSources, getStripFilePath } from './stripPaths';
 
 /** Fractions of a cell's width, on both sides of the band edge that the crop puts at 0.5. */
 const SAMPLE_POSITIONS = [0.1, 0.45, 0.55, 0.9];
@@ -35,11 +39,16 @@ const saveAdjustedStrip = async (services) => {
       { shotIndex: 0, crop: { zoom: 2, centerX: 0.75, centerY: 0.5 } },
     ],
   });
-  const [shot] = draft.shots;
+  const [shot, ...otherShots] = draft.shots;
+  const bandedJpeg = drawJpeg(shot, ...CUT_COLORS.slice(4, 8));
   await services.files.writeBytes(
     getShotPath(draft.id, shot.filePath),
-    drawJpeg(shot, ...CUT_COLORS.slice(4, 8)),
+    bandedJpeg,
   );
+  await updateDraft(services, () => ({
+    ...draft,
+    shots: [{ ...shot, bytes: bandedJpeg.length }, ...otherShots],
+  }));
   const { stripId } = await saveStrip(services, { mode: 'new' });
   return readStrip(services, stripId);
 };
@@ -85,6 +94,28 @@ describe('the crop and order of the cuts', () => {
       EXPECTED_CELLS,
     );
   });
+
+  it.each(['merge', 'replace'])(
+    'survive a backup and a restore with %s',
+    async (mode) => {
+      const bytes = await createBackupBytes(services);
+      await deleteStrips(services, [strip.id]);
+
+      await restoreBytes(services, bytes, mode);
+
+      // A new export shows that the restored cuts and crops, not only the image, are intact.
+      const restoredStrip = await readStrip(services, strip.id);
+      const { image } = await exportStrip(
+        services,
+        restoredStrip,
+        getStripCellSources(restoredStrip),
+        { format: 'jpg', scale: 1 },
+      );
+      expect(sampleCells(await decodeImage(image.bytes), strip, 1)).toEqual(
+        EXPECTED_CELLS,
+      );
+    },
+  );
 
   it('appear in the GIF', async () => {
     const file = await createGifFile(services, {

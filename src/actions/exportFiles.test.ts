@@ -1,4 +1,5 @@
 import { createTestServices } from '@test/createTestServices';
+import { listTemporaryFiles } from '@test/output/listTemporaryFiles';
 import { seedStrips } from '@test/seedStrips';
 
 import {
@@ -6,7 +7,6 @@ import {
   saveFilesToGallery,
   shareFiles,
 } from './exportFiles';
-import { TEMPORARY_DIRECTORY } from './temporaryFiles';
 
 const CREATED_AT = new Date(2027, 0, 10, 16, 12, 4).toISOString();
 
@@ -75,7 +75,7 @@ describe('shareFiles', () => {
     await shareFiles(services, files, createAbortingOptions());
 
     expect(services.sharing.shareFiles).not.toHaveBeenCalled();
-    expect(await services.files.listDirectory(TEMPORARY_DIRECTORY)).toEqual([]);
+    expect(await listTemporaryFiles(services)).toEqual([]);
   });
 });
 
@@ -97,7 +97,7 @@ describe('saveFilesToGallery', () => {
 
     await saveFilesToGallery(services, files);
 
-    expect(await services.files.listDirectory(TEMPORARY_DIRECTORY)).toEqual([]);
+    expect(await listTemporaryFiles(services)).toEqual([]);
   });
 
   test('skips the remaining files after an abort', async () => {

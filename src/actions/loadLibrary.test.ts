@@ -130,13 +130,13 @@ describe('loadLibrary', () => {
 
   it('drops a key whose directory is absent', async () => {
     const services = createTestServices();
-    await seedStrips(services, [{ id: 'kept' }, { id: 'absent' }]);
+    await seedStrips(services, [{ id: 'retained' }, { id: 'absent' }]);
     await services.files.delete(getStripDirectory(1, 'absent'));
 
     await restartApp(services);
 
     expect(await services.keyValue.getAllKeys()).toEqual([
-      getStripLocation(1, 'kept').key,
+      getStripLocation(1, 'retained').key,
     ]);
   });
 

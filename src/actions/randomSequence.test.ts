@@ -65,7 +65,7 @@ const stepArbitrary = fc.record({
   isStoreLostAtRestart: fc.boolean(),
 });
 
-/** Returns the strips that `actionName` has no right to remove. */
+/** Returns the strips that `actionName` must not remove. */
 const getProtectedIds = (actionName, stripIds, { stripId, backup }) => {
   if (actionName === 'delete') return stripIds.filter((id) => id !== stripId);
   if (actionName === 'replace')

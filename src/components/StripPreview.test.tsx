@@ -1,6 +1,7 @@
 import '@/i18n/i18n';
 
 import { Skia } from '@shopify/react-native-skia';
+import { buildSticker } from '@test/buildSticker';
 import { CUT_COLORS, decodeImage } from '@test/images';
 import { computePsnr, expectColor, getColorDistance } from '@test/pixels';
 import { createScene, exportScene, loadFontProvider } from '@test/stripScene';
@@ -17,14 +18,7 @@ import { StripPreview } from './StripPreview';
 
 const SIZE = { width: 200, height: 600 };
 const CELL_CENTERS_Y = [73, 207, 340, 473];
-const STICKER = {
-  setId: 'hearts',
-  glyphId: 'redHeart',
-  x: 0.3,
-  y: 0.35,
-  scale: 3,
-  rotation: 30,
-};
+const STICKER = buildSticker({ x: 0.3, y: 0.35, scale: 3, rotation: 30 });
 
 const finishLoading = () => act(() => jest.advanceTimersByTimeAsync(1000));
 

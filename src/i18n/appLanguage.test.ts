@@ -1,15 +1,14 @@
+import { pressButton, pressControl } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { resetStores } from '@test/zustandMock';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { i18n } from './i18n';
 
 const pickLanguage = async (languageName) => {
-  fireEvent.press(screen.getByRole('button', { name: /^Language/ }));
-  await advanceTime(0);
-  fireEvent.press(screen.getByRole('radio', { name: languageName }));
-  await advanceTime(0);
+  await pressButton(/^Language/);
+  await pressControl('radio', languageName);
 };
 
 describe('the language of the app', () => {

@@ -1,4 +1,5 @@
 import { buildStrip } from '@test/buildStrip';
+import { hasOverlap } from '@test/hasOverlap';
 import fc from 'fast-check';
 
 import { MAX_SPACING } from './design';
@@ -19,23 +20,20 @@ const stripArbitrary = fc
   .map((overrides) => buildStrip(overrides));
 
 /** Checks the tiles of every sheet, for any mix of layouts, strip count and tile count. */
-const expectForAnySheets = (check) =>
+const expectForAnySheets = (expectSheets) =>
   fc.assert(
     fc.property(
       fc.array(stripArbitrary, { minLength: 1, maxLength: 20 }),
       fc.constantFrom(...TILE_COUNTS),
       (strips, tileCount) => {
-        check(splitIntoSheets(strips, tileCount).map(layOutSheet), strips);
+        expectSheets(
+          splitIntoSheets(strips, tileCount).map(layOutSheet),
+          strips,
+        );
       },
     ),
     { seed: 6 },
   );
-
-const isOverlapping = (first, second) =>
-  first.x < second.x + second.width &&
-  second.x < first.x + first.width &&
-  first.y < second.y + second.height &&
-  second.y < first.y + first.height;
 
 /** Returns the least distance from `rect`, in the strip's pixels, to an edge of its tile on the sheet. */
 const measureClearance = (tile, rect) => {
@@ -99,15 +97,9 @@ describe('layOutSheet', () => {
 
   it('overlaps no tiles', () => {
     expectForAnySheets((sheets) => {
-      const overlaps = sheets.flatMap((tiles) =>
-        tiles.filter((tile, index) =>
-          tiles
-            .slice(index + 1)
-            .some(({ rect }) => isOverlapping(tile.rect, rect)),
-        ),
-      );
-
-      expect(overlaps).toEqual([]);
+      for (const tiles of sheets) {
+        expect(hasOverlap(tiles.map(({ rect }) => rect))).toBe(false);
+      }
     });
   });
 

@@ -1,3 +1,4 @@
+import { hasOverlap } from '@test/hasOverlap';
 import { buildDesign } from '@test/stripScene';
 import fc from 'fast-check';
 
@@ -35,17 +36,6 @@ const isInside = (rect, { width, height }) =>
   rect.y >= 0 &&
   rect.x + rect.width <= width &&
   rect.y + rect.height <= height;
-
-const isOverlapping = (a, b) =>
-  a.x < b.x + b.width &&
-  b.x < a.x + a.width &&
-  a.y < b.y + b.height &&
-  b.y < a.y + a.height;
-
-const hasOverlap = (rects) =>
-  rects.some((rect, index) =>
-    rects.slice(index + 1).some((other) => isOverlapping(rect, other)),
-  );
 
 describe('computeStripGeometry', () => {
   it.each([

@@ -1,3 +1,4 @@
+import { pressButtonAndWait } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { seedStrips } from '@test/seedStrips';
@@ -7,7 +8,7 @@ import {
 } from '@test/storage/backupFiles';
 import { getStripIds } from '@test/storage/libraryState';
 import { resetStores } from '@test/zustandMock';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getStripFilePath } from '@/actions/stripPaths';
 
@@ -24,11 +25,6 @@ beforeAll(async () => {
   resetStores();
 });
 
-const pressButton = async (name) => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(1000);
-};
-
 const openScreen = async (services = createTestServices()) => {
   await seedStrips(services, [{ id: 'local' }, { id: 'shared' }]);
   await renderApp(services, '/backup');
@@ -40,7 +36,7 @@ const pickFile = async (services, bytes) => {
   services.documentPicker.pickZipFile.mockResolvedValueOnce(
     createPickedDocument(services, bytes),
   );
-  await pressButton('Restore');
+  await pressButtonAndWait('Restore');
 };
 
 /** Makes the zip step wait until it is cancelled. */
@@ -58,7 +54,7 @@ describe('Create backup', () => {
   it('shares one dated zip', async () => {
     const services = await openScreen();
 
-    await pressButton('Create backup');
+    await pressButtonAndWait('Create backup');
 
     expect(services.sharing.sharedFiles).toMatchObject([
       { name: expect.stringMatching(/^FourCut-backup-\d{4}-\d\d-\d\d\.zip$/) },
@@ -69,7 +65,7 @@ describe('Create backup', () => {
     const services = await openScreen();
     await services.files.delete(getStripFilePath('local', 'cut-1.jpg'));
 
-    await pressButton('Create backup');
+    await pressButtonAndWait('Create backup');
 
     expect(screen.getByText(/^1 strip was left out/)).toBeOnTheScreen();
   });
@@ -79,9 +75,9 @@ describe('Create backup', () => {
     services.sharing.shareFiles.mockRejectedValueOnce(
       new Error('No share sheet'),
     );
-    await pressButton('Create backup');
+    await pressButtonAndWait('Create backup');
 
-    await pressButton('Share again');
+    await pressButtonAndWait('Share again');
 
     expect(services.sharing.sharedFiles).toHaveLength(1);
   });
@@ -89,9 +85,9 @@ describe('Create backup', () => {
   it('shares nothing when it is cancelled', async () => {
     const services = await openScreen();
     stallZip(services);
-    await pressButton('Create backup');
+    await pressButtonAndWait('Create backup');
 
-    await pressButton('Cancel');
+    await pressButtonAndWait('Cancel');
 
     expect(screen.getByText('Backup cancelled')).toBeOnTheScreen();
     expect(services.sharing.shareFiles).not.toHaveBeenCalled();
@@ -103,9 +99,9 @@ describe('Create backup', () => {
     services.display.keepScreenAwake.mockReturnValueOnce(releaseScreen);
     stallZip(services);
 
-    await pressButton('Create backup');
+    await pressButtonAndWait('Create backup');
     const releaseCountWhileRunning = releaseScreen.mock.calls.length;
-    await pressButton('Cancel');
+    await pressButtonAndWait('Cancel');
 
     expect(releaseCountWhileRunning).toBe(0);
     expect(releaseScreen).toHaveBeenCalledTimes(1);
@@ -116,9 +112,9 @@ describe('Create backup', () => {
     jest
       .spyOn(services.archive, 'createZip')
       .mockRejectedValueOnce(new Error('Disk full'));
-    await pressButton('Create backup');
+    await pressButtonAndWait('Create backup');
 
-    await pressButton('Retry');
+    await pressButtonAndWait('Retry');
 
     expect(services.sharing.sharedFiles).toHaveLength(1);
   });
@@ -140,7 +136,7 @@ describe('Restore', () => {
     const services = await openScreen();
     await pickFile(services, backupBytes);
 
-    await pressButton('Merge');
+    await pressButtonAndWait('Merge');
 
     expect(screen.getByText('Added: 2 · Already here: 1')).toBeOnTheScreen();
   });
@@ -149,9 +145,9 @@ describe('Restore', () => {
     const services = await openScreen();
     await pickFile(services, backupBytes);
 
-    await pressButton('Replace');
+    await pressButtonAndWait('Replace');
     const idsBeforeConfirming = getStripIds();
-    await pressButton('Replace');
+    await pressButtonAndWait('Replace');
 
     expect(idsBeforeConfirming).toEqual(['local', 'shared']);
     expect(getStripIds()).toEqual(['shared', 'new-1', 'new-2']);

@@ -1,6 +1,7 @@
-import { openCamera, pressButton } from '@test/cameraScreenSupport';
+import { openCamera } from '@test/cameraScreenSupport';
+import { pressButton, pressControl } from '@test/controls';
 import { adjustSlider, advanceTime, reportLayout } from '@test/renderApp';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
@@ -11,23 +12,25 @@ import {
 import english from '@/i18n/locales/en.json';
 import { useSettingsStore } from '@/stores/settings.store';
 
-const pressControl = async (role, name) => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-};
-
 test('the picker offers 11 layouts', async () => {
   await openCamera();
 
   expect(screen.getAllByRole('radio')).toHaveLength(11);
 });
 
-test('a picked layout is remembered and shows its cut count', async () => {
+test('a picked layout is stored in the settings', async () => {
   await openCamera();
 
   await pressControl('radio', '6-cut 2×3');
 
   expect(useSettingsStore.getState().lastLayoutId).toBe('grid6');
+});
+
+test('a picked layout shows its cut count', async () => {
+  await openCamera();
+
+  await pressControl('radio', '6-cut 2×3');
+
   expect(screen.getByText('6 cuts')).toBeOnTheScreen();
 });
 

@@ -1,9 +1,9 @@
 import {
   openCamera,
-  pressButton,
   setAppStatus,
   setCameraState,
 } from '@test/cameraScreenSupport';
+import { pressButton } from '@test/controls';
 import { advanceTime, reportLayout } from '@test/renderApp';
 import { getPhase, getShots, listShotFiles } from '@test/sessionSupport';
 import { screen } from 'expo-router/testing-library';
@@ -146,7 +146,7 @@ describe('an interrupted session', () => {
     expect(screen).toHavePathname('/review');
   });
 
-  test('carries on under Control Center', async () => {
+  test('continues while the app is inactive, as under Control Center', async () => {
     const services = await shootTwoCuts();
 
     await setAppStatus(services, 'inactive');

@@ -1,13 +1,16 @@
 import { Skia } from '@shopify/react-native-skia';
+import {
+  navigateTo,
+  pressButton,
+  pressButtonAndWait,
+  pressControl,
+  waitForUiUpdate,
+} from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
 import {
   getDraft,
-  navigateTo,
   openEditor,
-  pressAndWait,
-  pressControl,
   readSavedStrip,
-  waitForRendering,
 } from '@test/editorScreenSupport';
 import { expectColor, findInkBounds } from '@test/pixels';
 import { renderApp } from '@test/renderApp';
@@ -39,7 +42,7 @@ it('acceptance 5: sepia, a custom gradient, a date caption and 2× PNG give a do
   const services = await openEditor();
   await pressControl('radio', 'Custom');
   await pressControl('radio', 'Gradient');
-  await pressControl('button', 'Done');
+  await pressButton('Done');
   await pressControl('tab', 'Filter');
   await pressControl('radio', 'Sepia');
   await pressControl('tab', 'Caption');
@@ -50,7 +53,7 @@ it('acceptance 5: sepia, a custom gradient, a date caption and 2× PNG give a do
   await pressControl('radio', '2×');
   await pressControl('radio', 'PNG');
 
-  await pressAndWait('Save');
+  await pressButtonAndWait('Save');
 
   const { image } = await readSavedStrip(services);
   expect(image).toMatchObject({ format: 'png', width: 1200, height: 3600 });
@@ -69,7 +72,7 @@ describe('saving a new strip', () => {
   it('shows it in the Viewer, directly above the Camera', async () => {
     await openEditor();
 
-    await pressAndWait('Save');
+    await pressButtonAndWait('Save');
 
     expect(screen).toHavePathname(`/viewer/${getSummaries()[0].id}`);
     await goBack();
@@ -86,7 +89,7 @@ describe('saving a new strip', () => {
       screen.getByRole('progressbar', { name: 'Saving your strip' }),
     ).toBeOnTheScreen();
     expect(makeSurface).not.toHaveBeenCalled();
-    await waitForRendering();
+    await waitForUiUpdate();
   });
 
   it('saves once and opens one Viewer after a double tap', async () => {
@@ -95,7 +98,7 @@ describe('saving a new strip', () => {
 
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
-    await waitForRendering();
+    await waitForUiUpdate();
     await goBack();
 
     expect(getSummaries()).toHaveLength(1);
@@ -113,7 +116,7 @@ describe('saving a new strip', () => {
         height > 1800 ? null : makeSurface(width, height),
       );
 
-    await pressAndWait('Save');
+    await pressButtonAndWait('Save');
 
     expect(screen.getByText('Exported at standard size')).toBeOnTheScreen();
     expect((await readSavedStrip(services)).strip.scale).toBe(1);
@@ -124,10 +127,10 @@ describe('saving a new strip', () => {
     jest
       .spyOn(services.files, 'writeBytes')
       .mockRejectedValueOnce(new Error('EIO'));
-    await pressAndWait('Save');
+    await pressButtonAndWait('Save');
     expect(screen.getByText('Your strip wasn’t saved')).toBeOnTheScreen();
 
-    await pressAndWait('Retry');
+    await pressButtonAndWait('Retry');
 
     expect(getSummaries()).toMatchObject([{ frameId: 'mint' }]);
   });
@@ -139,7 +142,7 @@ describe('saving a new strip', () => {
       .mockRejectedValue(new Error('ENOSPC'));
     jest.spyOn(services.files, 'getFreeByteCount').mockResolvedValue(0);
 
-    await pressAndWait('Save');
+    await pressButtonAndWait('Save');
 
     expect(screen.getByText('Your phone’s storage is full')).toBeOnTheScreen();
   });
@@ -150,7 +153,7 @@ describe('Back from a new strip', () => {
     await openEditor();
     await pressControl('radio', 'Mint');
 
-    await pressAndWait('Back');
+    await pressButtonAndWait('Back');
 
     expect(screen).toHavePathname('/review');
     expect(getDraft()).toMatchObject({
@@ -161,9 +164,9 @@ describe('Back from a new strip', () => {
 
   it('closes an open tool first', async () => {
     await openEditor();
-    await pressControl('button', 'Adjust cut 1');
+    await pressButton('Adjust cut 1');
 
-    await pressAndWait('Back');
+    await pressButtonAndWait('Back');
 
     expect(screen.getByRole('tab', { name: 'Frame' })).toBeOnTheScreen();
   });
@@ -174,8 +177,8 @@ describe('editing a saved strip', () => {
     const { strip } = await openSavedStrip();
     await pressControl('radio', 'Mint');
 
-    await pressAndWait('Save');
-    await pressAndWait('Save over this strip');
+    await pressButtonAndWait('Save');
+    await pressButtonAndWait('Save over this strip');
 
     expect(getSummaries()).toMatchObject([{ id: strip.id, frameId: 'mint' }]);
     expect(screen).toHavePathname(`/viewer/${strip.id}`);
@@ -184,8 +187,8 @@ describe('editing a saved strip', () => {
   it('shows a copy in the same Viewer', async () => {
     const { strip } = await openSavedStrip();
 
-    await pressAndWait('Save');
-    await pressAndWait('Save as a copy');
+    await pressButtonAndWait('Save');
+    await pressButtonAndWait('Save as a copy');
 
     const copy = getSummaries().find(({ id }) => id !== strip.id);
     expect(screen).toHavePathname(`/viewer/${copy.id}`);
@@ -196,7 +199,7 @@ describe('editing a saved strip', () => {
   it('leaves without a question when nothing has changed', async () => {
     const { strip } = await openSavedStrip();
 
-    await pressAndWait('Back');
+    await pressButtonAndWait('Back');
 
     expect(screen).toHavePathname(`/viewer/${strip.id}`);
     expect(getDraft()).toBeNull();
@@ -205,10 +208,10 @@ describe('editing a saved strip', () => {
   it('discards changes only after a confirmation', async () => {
     await openSavedStrip();
     await pressControl('radio', 'Mint');
-    await pressAndWait('Back');
+    await pressButtonAndWait('Back');
     expect(getDraft()).not.toBeNull();
 
-    await pressAndWait('Discard');
+    await pressButtonAndWait('Discard');
 
     expect(getDraft()).toBeNull();
     expect(getSummaries()).toMatchObject([{ frameId: 'white' }]);
@@ -221,7 +224,7 @@ describe('editing a saved strip', () => {
     resetStores();
     await renderApp(services, '/editor');
 
-    await pressAndWait('Back');
+    await pressButtonAndWait('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });

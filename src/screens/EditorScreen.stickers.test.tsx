@@ -1,21 +1,10 @@
 import { Skia } from '@shopify/react-native-skia';
-import {
-  dragGesture,
-  getDraft,
-  openEditor,
-  pressControl,
-  waitForRendering,
-} from '@test/editorScreenSupport';
+import { buildSticker } from '@test/buildSticker';
+import { pressButton, pressControl, waitForUiUpdate } from '@test/controls';
+import { dragGesture, getDraft, openEditor } from '@test/editorScreenSupport';
 import { screen } from '@testing-library/react-native';
 
-const STICKER = {
-  setId: 'hearts',
-  glyphId: 'redHeart',
-  x: 0.5,
-  y: 0.5,
-  scale: 1,
-  rotation: 0,
-};
+const STICKER = buildSticker();
 
 /** The centre of the 390×500 canvas, and so of `STICKER`. */
 const CENTER = { x: 195, y: 250 };
@@ -33,7 +22,7 @@ it('adds and selects a sticker from any set', async () => {
   await openWithStickers([]);
   await pressControl('radio', 'Stars');
 
-  await pressControl('button', 'Moon');
+  await pressButton('Moon');
 
   expect(screen.getByRole('radio', { name: 'Sticker 1: Moon' })).toBeChecked();
 });
@@ -41,7 +30,7 @@ it('adds and selects a sticker from any set', async () => {
 it('explains the limit instead of adding a 41st sticker', async () => {
   await openWithStickers(Array(40).fill(STICKER));
 
-  await pressControl('button', 'Red heart');
+  await pressButton('Red heart');
 
   expect(getStickers()).toHaveLength(40);
   expect(screen.getByText(/holds up to 40 stickers/)).toBeOnTheScreen();
@@ -51,7 +40,7 @@ it('deletes the selected sticker with its handle', async () => {
   await openWithStickers([STICKER, { ...STICKER, glyphId: 'twoHearts' }]);
   await pressControl('radio', 'Sticker 1: Red heart');
 
-  await pressControl('button', 'Delete');
+  await pressButton('Delete');
 
   expect(getStickers()).toMatchObject([{ glyphId: 'twoHearts' }]);
 });
@@ -69,7 +58,7 @@ describe('a drag', () => {
     await openWithStickers([STICKER]);
     await dragGesture('sticker-drag', CENTER, { x: 40, y: 80 });
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(getStickers()).toEqual([STICKER]);
     expect(screen.getByRole('button', { name: 'Redo' })).toBeEnabled();
@@ -80,7 +69,7 @@ describe('a drag', () => {
     const decodeImage = jest.spyOn(Skia.Image, 'MakeImageFromEncoded');
 
     await dragGesture('sticker-drag', CENTER, { x: 40, y: 80 });
-    await waitForRendering();
+    await waitForUiUpdate();
 
     expect(getStickers()).not.toEqual([STICKER]);
     expect(decodeImage).not.toHaveBeenCalled();
@@ -103,19 +92,19 @@ describe('without gestures', () => {
     ['Rotate right', { rotation: 15 }],
   ])('"%s" changes the sticker', async (name, expectedChange) => {
     await openWithStickers([STICKER]);
-    await pressControl('button', 'Adjust sticker');
+    await pressButton('Adjust sticker');
 
-    await pressControl('button', name);
+    await pressButton(name);
 
     expect(getStickers()).toEqual([{ ...STICKER, ...expectedChange }]);
   });
 
   it('reaches and deletes a sticker that another one covers', async () => {
     await openWithStickers([STICKER, { ...STICKER, glyphId: 'twoHearts' }]);
-    await pressControl('button', 'Adjust sticker');
+    await pressButton('Adjust sticker');
 
-    await pressControl('button', 'Next sticker');
-    await pressControl('button', 'Delete sticker');
+    await pressButton('Next sticker');
+    await pressButton('Delete sticker');
 
     expect(getStickers()).toMatchObject([{ glyphId: 'twoHearts' }]);
   });

@@ -1,3 +1,4 @@
+import { pressButton, pressButtonAndWait, pressControl } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
 import { identifyCut } from '@test/output/cutColors';
 import { decodeGif } from '@test/output/decodeGif';
@@ -9,23 +10,20 @@ import {
   reportLayout,
 } from '@test/renderApp';
 import { seedStrip } from '@test/seedStrips';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getStripCellSources } from '@/actions/stripPaths';
 
-const openGifMaker = async (stripOverrides = { layoutId: 'strip2' }) => {
-  const services = createTestServices();
+const openGifMaker = async (
+  stripOverrides = { layoutId: 'strip2' },
+  services = createTestServices(),
+) => {
   const strip = await seedStrip(services, stripOverrides);
   await renderApp(services, `/gif/${strip.id}`);
   await advanceTime(100);
   await reportLayout();
   await advanceTime(200);
   return { services, strip };
-};
-
-const press = async (role, name, durationMs = 500) => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(durationMs);
 };
 
 const decodeSavedGif = (services) =>
@@ -35,7 +33,7 @@ describe('GifScreen', () => {
   it('acceptance 9: saves a looping GIF of four frames at 500 ms from a 4-cut strip', async () => {
     const { services } = await openGifMaker({ layoutId: 'strip4' });
 
-    await press('button', 'Save GIF');
+    await pressButtonAndWait('Save GIF');
 
     expect(await decodeSavedGif(services)).toMatchObject({
       delaysMs: [500, 500, 500, 500],
@@ -49,7 +47,7 @@ describe('GifScreen', () => {
     const { services } = await openGifMaker();
     adjustSlider('Each frame', 'increment');
 
-    await press('button', 'Save GIF');
+    await pressButtonAndWait('Save GIF');
 
     expect((await decodeSavedGif(services)).delaysMs).toEqual([600, 600]);
   });
@@ -59,9 +57,9 @@ describe('GifScreen', () => {
       layoutId: 'strip2',
       filterId: 'mono',
     });
-    await press('switch', 'Filter: Mono');
+    await pressControl('switch', 'Filter: Mono');
 
-    await press('button', 'Save GIF');
+    await pressButtonAndWait('Save GIF');
 
     const [frame] = (await decodeSavedGif(services)).frames;
     expect(identifyCut(frame.getPixel(100, 100))).toBe(0);
@@ -76,7 +74,7 @@ describe('GifScreen', () => {
   it('shares a file with a readable name', async () => {
     const { services } = await openGifMaker();
 
-    await press('button', 'Share');
+    await pressButtonAndWait('Share');
 
     expect(services.sharing.sharedFiles).toMatchObject([
       { name: expect.stringMatching(/^FourCut-2027-01-\d\d-\d{6}\.gif$/) },
@@ -86,7 +84,7 @@ describe('GifScreen', () => {
   it('leaves no temporary file after saving', async () => {
     const { services } = await openGifMaker();
 
-    await press('button', 'Save GIF');
+    await pressButtonAndWait('Save GIF');
 
     expect(await listTemporaryFiles(services)).toEqual([]);
   });
@@ -94,22 +92,33 @@ describe('GifScreen', () => {
   it('saves once for a double tap', async () => {
     const { services } = await openGifMaker();
 
-    await press('button', 'Save GIF', 0);
-    await press('button', 'Save GIF');
+    await pressButton('Save GIF');
+    await pressButtonAndWait('Save GIF');
 
     expect(services.gallery.savedFiles).toHaveLength(1);
   });
 
-  it('saves nothing when encoding is cancelled', async () => {
+  it('encodes the cuts that the preview has decoded', async () => {
     const { services } = await openGifMaker();
+    const readBytes = jest.spyOn(services.files, 'readBytes');
+
+    await pressButtonAndWait('Save GIF');
+
+    expect(readBytes).not.toHaveBeenCalledWith(expect.stringContaining('cut-'));
+  });
+
+  it('saves nothing when encoding is cancelled', async () => {
+    const services = createTestServices();
     const { readBytes } = services.files;
     services.files.readBytes = (path) =>
       new Promise((resolve) =>
         setTimeout(() => resolve(readBytes(path)), 1000),
       );
-    await press('button', 'Save GIF');
+    await openGifMaker({ layoutId: 'strip2' }, services);
+    await pressButtonAndWait('Save GIF');
 
-    await press('button', 'Cancel', 3000);
+    await pressButton('Cancel');
+    await advanceTime(3000);
 
     expect(services.gallery.savedFiles).toEqual([]);
     expect(screen.getByRole('button', { name: 'Save GIF' })).not.toBeBusy();
@@ -121,7 +130,7 @@ describe('GifScreen', () => {
       .spyOn(services.files, 'writeBytes')
       .mockRejectedValue(new Error('ENOSPC'));
 
-    await press('button', 'Save GIF');
+    await pressButtonAndWait('Save GIF');
 
     expect(
       screen.getByText(/Couldn’t make the GIF. Check your free space/),
@@ -131,7 +140,8 @@ describe('GifScreen', () => {
   it('offers to play again after a preview without a loop ends', async () => {
     await openGifMaker();
 
-    await press('switch', 'Loop', 1000);
+    await pressControl('switch', 'Loop');
+    await advanceTime(1000);
 
     expect(
       screen.getByRole('button', { name: 'Play the preview' }),
@@ -148,7 +158,7 @@ describe('GifScreen', () => {
     const view = await renderApp(createTestServices(), '/gif/unknown');
     await advanceTime(100);
 
-    await press('button', 'Go to Library');
+    await pressButtonAndWait('Go to Library');
 
     expect(view.getPathname()).toBe('/library');
   });
@@ -162,7 +172,7 @@ describe('GifScreen', () => {
     await advanceTime(100);
     await services.files.move('documents/moved.jpg', path);
 
-    await press('button', 'Retry');
+    await pressButtonAndWait('Retry');
 
     expect(screen.getByRole('button', { name: 'Save GIF' })).toBeOnTheScreen();
   });
@@ -172,7 +182,7 @@ describe('GifScreen', () => {
     services.gallery.requestPermission.mockResolvedValue(false);
     const writeBytes = jest.spyOn(services.files, 'writeBytes');
 
-    await press('button', 'Save GIF');
+    await pressButtonAndWait('Save GIF');
 
     expect(
       screen.getByRole('button', { name: 'Open Settings' }),

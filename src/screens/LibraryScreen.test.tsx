@@ -1,9 +1,10 @@
 import { buildStrip } from '@test/buildStrip';
+import { pressButtonAndWait, pressControl } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { seedStrips } from '@test/seedStrips';
 import { resetStores } from '@test/zustandMock';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { useLibraryStore } from '@/stores/library.store';
 
@@ -22,23 +23,17 @@ const openLibrary = async () => {
   return { services, strips };
 };
 
-const press = async (name, role = 'button', container = screen) => {
-  fireEvent.press(container.getByRole(role, { name }));
-  await advanceTime(300);
-};
-
 const confirmDeletion = async () => {
-  await press('Delete');
-  await press(
+  await pressButtonAndWait('Delete');
+  await pressButtonAndWait(
     'Delete',
-    'button',
     within(screen.getByLabelText(/^Delete .*\?$/)),
   );
 };
 
 const selectAllStrips = async () => {
-  await press('Select');
-  await press('Select all');
+  await pressButtonAndWait('Select');
+  await pressButtonAndWait('Select all');
 };
 
 const getTileLayouts = () =>
@@ -50,7 +45,7 @@ describe('browsing', () => {
   test('Sort reverses the order', async () => {
     await openLibrary();
 
-    await press('Sort');
+    await pressButtonAndWait('Sort');
 
     expect(getTileLayouts()).toEqual(['Square', 'Polaroid', '4-cut strip']);
   });
@@ -58,19 +53,19 @@ describe('browsing', () => {
   test('the favourite and frame filters combine', async () => {
     await openLibrary();
 
-    await press('Favourites', 'checkbox');
-    await press('Frame');
-    await press('Blush, 1 strip', 'radio');
+    await pressControl('checkbox', 'Favourites');
+    await pressButtonAndWait('Frame');
+    await pressControl('radio', 'Blush, 1 strip');
 
     expect(getTileLayouts()).toEqual(['4-cut strip']);
   });
 
   test('Clear filters restores the grid when nothing matches', async () => {
     await openLibrary();
-    await press('Layout');
-    await press('Single, 0 strips', 'radio');
+    await pressButtonAndWait('Layout');
+    await pressControl('radio', 'Single, 0 strips');
 
-    await press('Clear filters');
+    await pressButtonAndWait('Clear filters');
 
     expect(getTileLayouts()).toHaveLength(3);
   });
@@ -85,7 +80,7 @@ describe('browsing', () => {
     await renderApp(services, '/library');
     listSpy.mockRestore();
 
-    await press('Retry');
+    await pressButtonAndWait('Retry');
 
     expect(getTileLayouts()).toHaveLength(3);
   });
@@ -105,29 +100,29 @@ describe('browsing', () => {
 describe('selection', () => {
   test('Select all takes only the strips that the filter shows', async () => {
     const { services } = await openLibrary();
-    await press('Favourites', 'checkbox');
+    await pressControl('checkbox', 'Favourites');
     await selectAllStrips();
 
-    await press('Share');
+    await pressButtonAndWait('Share');
 
     expect(services.sharing.sharedFiles).toHaveLength(2);
   });
 
-  test('Delete spares a selected strip that a filter has since hidden', async () => {
+  test('Delete skips a selected strip that a filter has since hidden', async () => {
     await openLibrary();
     await selectAllStrips();
-    await press('Favourites', 'checkbox');
+    await pressControl('checkbox', 'Favourites');
 
     await confirmDeletion();
 
-    await press('Clear filters');
+    await pressButtonAndWait('Clear filters');
     expect(getTileLayouts()).toEqual(['Polaroid']);
   });
 
   test('the toolbar is disabled until a strip is selected', async () => {
     await openLibrary();
 
-    await press('Select');
+    await pressButtonAndWait('Select');
 
     expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
   });
@@ -135,9 +130,9 @@ describe('selection', () => {
   test('declining the confirmation deletes nothing', async () => {
     await openLibrary();
     await selectAllStrips();
-    await press('Delete');
+    await pressButtonAndWait('Delete');
 
-    await press('Keep them');
+    await pressButtonAndWait('Keep them');
 
     expect(getTileLayouts()).toHaveLength(3);
   });
@@ -160,7 +155,7 @@ describe('selection', () => {
     await selectAllStrips();
     services.gallery.saveFile.mockRejectedValueOnce(new Error('No space'));
 
-    await press('Save');
+    await pressButtonAndWait('Save');
 
     expect(screen.getByText(/^Saved 2 of 3\./)).toBeOnTheScreen();
   });
@@ -172,18 +167,18 @@ describe('selection', () => {
       .mockResolvedValueOnce()
       .mockReturnValueOnce(new Promise(() => {}));
 
-    await press('Save');
+    await pressButtonAndWait('Save');
 
     expect(screen.getByText('1 of 3')).toBeOnTheScreen();
   });
 
   test('Print opens the print sheet with the selected strips', async () => {
     const { strips } = await openLibrary();
-    await press('Select');
-    await press(/^Square/, 'checkbox');
-    await press(/^Polaroid/, 'checkbox');
+    await pressButtonAndWait('Select');
+    await pressControl('checkbox', /^Square/);
+    await pressControl('checkbox', /^Polaroid/);
 
-    await press('Print');
+    await pressButtonAndWait('Print');
 
     expect(screen).toHavePathname('/print');
     expect(screen).toHaveSearchParams({
@@ -203,8 +198,8 @@ describe('with the gallery permission denied', () => {
   test('Save offers the system settings instead of saving', async () => {
     const services = await openDeniedLibrary();
 
-    await press('Save');
-    await press('Open Settings');
+    await pressButtonAndWait('Save');
+    await pressButtonAndWait('Open Settings');
 
     expect(services.system.openAppSettings).toHaveBeenCalled();
     expect(services.gallery.savedFiles).toEqual([]);
@@ -213,7 +208,7 @@ describe('with the gallery permission denied', () => {
   test('Share still works', async () => {
     const services = await openDeniedLibrary();
 
-    await press('Share');
+    await pressButtonAndWait('Share');
 
     expect(services.sharing.sharedFiles).toHaveLength(3);
   });

@@ -1,8 +1,9 @@
+import { pressButtonAndWait, pressControl } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
 import { decodeImage } from '@test/images';
 import { advanceTime, renderApp, reportLayout } from '@test/renderApp';
 import { seedStrips } from '@test/seedStrips';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getStripCellSources } from '@/actions/stripPaths';
 
@@ -23,11 +24,6 @@ const openPrintSheet = async (services, ids) => {
   await advanceTime(300);
 };
 
-const press = async (role, name) => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(500);
-};
-
 const getPickedStrips = () =>
   screen.queryAllByRole('button', { name: /^Remove .+,/ });
 
@@ -36,7 +32,7 @@ describe('PrintScreen', () => {
     const { services } = await createLibrary('strip4', 'strip4');
     await openPrintSheet(services, 'a,b');
 
-    await press('button', 'Save sheet');
+    await pressButtonAndWait('Save sheet');
 
     const { savedFiles } = services.gallery;
     expect(savedFiles).toHaveLength(1);
@@ -58,9 +54,9 @@ describe('PrintScreen', () => {
   it('pages through the sheets', async () => {
     const { services } = await createLibrary('square', 'single');
     await openPrintSheet(services, 'a,b');
-    await press('radio', '1');
+    await pressControl('radio', '1');
 
-    await press('button', 'Next sheet');
+    await pressButtonAndWait('Next sheet');
 
     expect(screen.getByText('Sheet 2 of 2')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next sheet' })).toBeDisabled();
@@ -69,9 +65,9 @@ describe('PrintScreen', () => {
   it('shares every sheet in one share sheet', async () => {
     const { services } = await createLibrary('square', 'single');
     await openPrintSheet(services, 'a,b');
-    await press('radio', '1');
+    await pressControl('radio', '1');
 
-    await press('button', 'Share');
+    await pressButtonAndWait('Share');
 
     expect(services.sharing.shareFiles).toHaveBeenCalledTimes(1);
     expect(
@@ -82,10 +78,10 @@ describe('PrintScreen', () => {
   it('adds a strip from the picker', async () => {
     const { services } = await createLibrary('square', 'single');
     await openPrintSheet(services, 'a');
-    await press('button', 'Choose strips');
+    await pressButtonAndWait('Choose strips');
 
-    await press('checkbox', /^Single/);
-    await press('button', 'Done');
+    await pressControl('checkbox', /^Single/);
+    await pressButtonAndWait('Done');
 
     expect(getPickedStrips()).toHaveLength(2);
   });
@@ -93,10 +89,10 @@ describe('PrintScreen', () => {
   it('keeps the picked strips when the picker is closed', async () => {
     const { services } = await createLibrary('square', 'single');
     await openPrintSheet(services, 'a');
-    await press('button', 'Choose strips');
+    await pressButtonAndWait('Choose strips');
 
-    await press('checkbox', /^Single/);
-    await press('button', 'Close');
+    await pressControl('checkbox', /^Single/);
+    await pressButtonAndWait('Close');
 
     expect(getPickedStrips()).toHaveLength(1);
   });
@@ -105,7 +101,7 @@ describe('PrintScreen', () => {
     const { services } = await createLibrary('square');
     await openPrintSheet(services, 'a');
 
-    await press('button', /^Remove Square/);
+    await pressButtonAndWait(/^Remove Square/);
 
     expect(screen.getByText('Pick strips to print')).toBeOnTheScreen();
   });
@@ -131,7 +127,7 @@ describe('PrintScreen', () => {
     await services.files.delete(getStripCellSources(strips[1])[0].path);
     await openPrintSheet(services, 'a,b');
 
-    await press('button', 'Remove it');
+    await pressButtonAndWait('Remove it');
 
     expect(getPickedStrips()).toEqual([
       screen.getByRole('button', { name: /^Remove Square/ }),
@@ -141,10 +137,10 @@ describe('PrintScreen', () => {
   it('names the sheet with an unreadable strip, and saves nothing', async () => {
     const { services, strips } = await createLibrary('square', 'single');
     await openPrintSheet(services, 'a,b');
-    await press('radio', '1');
+    await pressControl('radio', '1');
     await services.files.delete(getStripCellSources(strips[1])[0].path);
 
-    await press('button', 'Save all');
+    await pressButtonAndWait('Save all');
 
     expect(
       screen.getByText(/^A strip on sheet 2 can’t be read/),

@@ -1,7 +1,8 @@
+import { pressButtonAndWait, pressControl } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { seedDraft } from '@test/seedStrips';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getDraftDirectory } from '@/models/draft';
 import { getCutCount, LAYOUT_IDS } from '@/models/layout';
@@ -14,13 +15,9 @@ const openReview = async (draftOptions = {}) => {
   return { services, draft, view };
 };
 
-const press = async (role, name) => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(300);
-};
-
 const pickShots = async (...numbers) => {
-  for (const number of numbers) await press('checkbox', `Shot ${number}`);
+  for (const number of numbers)
+    await pressControl('checkbox', `Shot ${number}`);
 };
 
 const getPickedShotIndexes = () =>
@@ -38,7 +35,7 @@ describe('ReviewScreen', () => {
   it('opens the Editor on Finish', async () => {
     const { view } = await openReview();
 
-    await press('button', 'Finish');
+    await pressButtonAndWait('Finish');
 
     expect(view.getPathname()).toBe('/editor');
   });
@@ -46,8 +43,8 @@ describe('ReviewScreen', () => {
   it('keeps the cuts when the user declines to discard them', async () => {
     const { draft } = await openReview();
 
-    await press('button', 'Close');
-    await press('button', 'Keep them');
+    await pressButtonAndWait('Close');
+    await pressButtonAndWait('Keep them');
 
     expect(useDraftStore.getState().draft.shots).toEqual(draft.shots);
   });
@@ -55,15 +52,15 @@ describe('ReviewScreen', () => {
   it('deletes the cuts when the user discards them', async () => {
     const { services, draft } = await openReview();
 
-    await press('button', 'Close');
-    await press('button', 'Discard');
+    await pressButtonAndWait('Close');
+    await pressButtonAndWait('Discard');
 
     expect(await services.files.exists(getDraftDirectory(draft.id))).toBe(
       false,
     );
   });
 
-  it('explains itself when there is no draft', async () => {
+  it('shows an empty state when there is no draft', async () => {
     await renderApp(createTestServices(), '/review');
 
     expect(screen.getByText('No cuts to review')).toBeVisible();

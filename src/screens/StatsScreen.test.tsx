@@ -1,7 +1,8 @@
+import { pressButton } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { seedStrip } from '@test/seedStrips';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { recordStripMade } from '@/actions/recordStats';
 
@@ -33,8 +34,7 @@ describe('StatsScreen', () => {
     await renderApp(services, '/storage');
     listDirectory.mockRestore();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-    await advanceTime(0);
+    await pressButton('Retry');
 
     expect(screen.getByText('Strips 0 KB')).toBeVisible();
   });

@@ -1,4 +1,5 @@
 import { createTestServices } from '@test/createTestServices';
+import { listTemporaryFiles } from '@test/output/listTemporaryFiles';
 import { seedStrip, seedStrips } from '@test/seedStrips';
 import { createBackupBytes, unzipBytes } from '@test/storage/backupFiles';
 import { FAULT_TYPES, runWithEachFault } from '@test/storage/faults';
@@ -12,7 +13,6 @@ import { deleteStrips } from '../deleteStrips';
 import { recordCutTaken } from '../recordStats';
 import { getStripLocation } from '../storage/locations';
 import { getStripFilePath } from '../stripPaths';
-import { TEMPORARY_DIRECTORY } from '../temporaryFiles';
 import { updateSettings } from '../updateSettings';
 import { createBackup } from './createBackup';
 
@@ -66,7 +66,7 @@ describe('createBackup', () => {
 
   it('leaves a strip that was deleted in between out of a second backup', async () => {
     const services = createTestServices();
-    await seedStrips(services, [{ id: 'kept' }, { id: 'deleted' }]);
+    await seedStrips(services, [{ id: 'retained' }, { id: 'deleted' }]);
     await createBackup(services);
     await deleteStrips(services, ['deleted']);
 
@@ -79,7 +79,7 @@ describe('createBackup', () => {
 
   it('omits and reports a strip whose files are missing', async () => {
     const services = createTestServices();
-    await seedStrips(services, [{ id: 'whole' }, { id: 'damaged' }]);
+    await seedStrips(services, [{ id: 'complete' }, { id: 'damaged' }]);
     await services.files.delete(getStripFilePath('damaged', 'cut-2.jpg'));
 
     const backup = await createBackup(services);
@@ -89,7 +89,7 @@ describe('createBackup', () => {
       'manifest.json',
     );
     expect(backup).toMatchObject({ stripCount: 1, omittedCount: 1 });
-    expect(manifest.stripIds).toEqual(['whole']);
+    expect(manifest.stripIds).toEqual(['complete']);
   });
 
   it('repairs a corrupt strip.json from the key before packing it', async () => {
@@ -122,7 +122,7 @@ describe('createBackup', () => {
       createBackup(services, { signal: controller.signal, onProgress }),
     ).rejects.toThrow();
 
-    expect(await services.files.listDirectory(TEMPORARY_DIRECTORY)).toEqual([]);
+    expect(await listTemporaryFiles(services)).toEqual([]);
   });
 
   it.each(FAULT_TYPES)(

@@ -1,3 +1,4 @@
+import { buildSticker } from '@test/buildSticker';
 import { createTestServices } from '@test/createTestServices';
 import { seedDraft } from '@test/seedStrips';
 import { resetStores } from '@test/zustandMock';
@@ -25,14 +26,7 @@ import {
   undoEdit,
 } from './changeEdit';
 
-const STICKER = {
-  setId: 'hearts',
-  glyphId: 'redHeart',
-  x: 0.5,
-  y: 0.5,
-  scale: 1,
-  rotation: 0,
-};
+const STICKER = buildSticker();
 
 const getDraft = () => useDraftStore.getState().draft;
 

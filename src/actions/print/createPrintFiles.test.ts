@@ -17,7 +17,7 @@ const createFrame = (colorIndex) => ({
   },
 });
 
-const setUp = async (...stripOverrides) => {
+const setUpStrips = async (...stripOverrides) => {
   const services = createTestServices();
   const strips = await seedStrips(services, stripOverrides);
   const createSheets = async (sheets, hasCutMarks = false) => {
@@ -54,7 +54,10 @@ const findCutBounds = (sheet, cutIndex, center) => {
 
 describe('createPrintFiles', () => {
   it('makes an opaque 1200×1800 sheet tagged 300 dpi', async () => {
-    const { ids, createSheets } = await setUp({ format: 'png', radius: 60 });
+    const { ids, createSheets } = await setUpStrips({
+      format: 'png',
+      radius: 60,
+    });
 
     const [sheet] = await createSheets([ids]);
 
@@ -67,7 +70,7 @@ describe('createPrintFiles', () => {
   });
 
   it('draws each frame to the corners of its tile, split at x = 600', async () => {
-    const { ids, createSheets } = await setUp(
+    const { ids, createSheets } = await setUpStrips(
       { ...createFrame(6), radius: 60 },
       createFrame(7),
     );
@@ -81,7 +84,7 @@ describe('createPrintFiles', () => {
   });
 
   it('keeps the photos of a strip without a margin 36 px inside its tile', async () => {
-    const { ids, createSheets } = await setUp({ margin: 0 });
+    const { ids, createSheets } = await setUpStrips({ margin: 0 });
 
     const [sheet] = await createSheets([[...ids, ...ids]]);
 
@@ -91,7 +94,7 @@ describe('createPrintFiles', () => {
   });
 
   it('keeps the aspect ratio of the cells of a rotated strip', async () => {
-    const { ids, createSheets } = await setUp({ layoutId: 'grid4' });
+    const { ids, createSheets } = await setUpStrips({ layoutId: 'grid4' });
 
     const [sheet] = await createSheets([[...ids, ...ids]]);
 
@@ -102,7 +105,7 @@ describe('createPrintFiles', () => {
   it.each([true, false])(
     'has a line between two white strips only with cut marks (%s)',
     async (hasCutMarks) => {
-      const { ids, createSheets } = await setUp({});
+      const { ids, createSheets } = await setUpStrips({});
 
       const [sheet] = await createSheets([[...ids, ...ids]], hasCutMarks);
 
@@ -112,7 +115,10 @@ describe('createPrintFiles', () => {
   );
 
   it('writes one file for each sheet, in order', async () => {
-    const { ids, createSheets } = await setUp(createFrame(6), createFrame(7));
+    const { ids, createSheets } = await setUpStrips(
+      createFrame(6),
+      createFrame(7),
+    );
 
     const sheets = await createSheets([[ids[0]], [ids[1]]]);
 
@@ -122,7 +128,7 @@ describe('createPrintFiles', () => {
   });
 
   it('reads the cuts of a repeated strip once', async () => {
-    const { services, ids } = await setUp({});
+    const { services, ids } = await setUpStrips({});
     const readBytes = jest.spyOn(services.files, 'readBytes');
 
     await createPrintFiles(services, {
@@ -134,7 +140,7 @@ describe('createPrintFiles', () => {
   });
 
   it('keeps only the current sheet’s tile images alive', async () => {
-    const { services, ids, createSheets } = await setUp({}, {});
+    const { services, ids, createSheets } = await setUpStrips({}, {});
     // The font provider lives for the process.
     await createSheets([ids]);
     const watcher = watchSkiaObjects();
@@ -151,7 +157,7 @@ describe('createPrintFiles', () => {
   });
 
   it('counts progress in tiles across the sheets', async () => {
-    const { services, ids } = await setUp({}, {});
+    const { services, ids } = await setUpStrips({}, {});
     const onProgress = jest.fn();
 
     await createPrintFiles(
@@ -164,7 +170,7 @@ describe('createPrintFiles', () => {
   });
 
   it('deletes the finished sheets after an abort', async () => {
-    const { services, ids } = await setUp({});
+    const { services, ids } = await setUpStrips({});
     const controller = new AbortController();
 
     const files = await createPrintFiles(
@@ -178,7 +184,7 @@ describe('createPrintFiles', () => {
   });
 
   it('names the strip with a missing cut, and deletes the finished sheets', async () => {
-    const { services, strips, ids, createSheets } = await setUp({}, {});
+    const { services, strips, ids, createSheets } = await setUpStrips({}, {});
     await services.files.delete(getStripCellSources(strips[1])[0].path);
 
     await expect(createSheets([[ids[0]], [ids[1]]])).rejects.toMatchObject({

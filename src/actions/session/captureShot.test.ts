@@ -14,8 +14,6 @@ import { startRetake } from './startRetake';
 import { pressShutter, resumeSession } from './startSession';
 import { discardSession } from './stopSession';
 
-const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
-
 const getShotFiles = () =>
   getShots()
     .filter(Boolean)
@@ -59,10 +57,10 @@ describe('cancelling', () => {
         camera: { shutterLatencyMs: 500, writeLatencyMs: 500 },
       });
       await pressShutter(services);
-      await advanceTime(cancelTimeMs);
+      await jest.advanceTimersByTimeAsync(cancelTimeMs);
 
       await discardSession(services);
-      await advanceTime(2000);
+      await jest.advanceTimersByTimeAsync(2000);
 
       expect(await services.files.listDirectory('documents/drafts')).toEqual(
         [],
@@ -73,11 +71,11 @@ describe('cancelling', () => {
   test('the session after a cancel has none of the old cuts', async () => {
     const services = setUpSession({ camera: { writeLatencyMs: 1000 } });
     await pressShutter(services);
-    await advanceTime(5500);
+    await jest.advanceTimersByTimeAsync(5500);
     await discardSession(services);
 
     await pressShutter(services);
-    await advanceTime(2000);
+    await jest.advanceTimersByTimeAsync(2000);
 
     expect(getShots()).toEqual([null, null, null, null]);
     expect(await listShotFiles(services)).toEqual([]);
@@ -86,7 +84,7 @@ describe('cancelling', () => {
   test('cancel leaves no timer running', async () => {
     const services = setUpSession();
     await pressShutter(services);
-    await advanceTime(3500);
+    await jest.advanceTimersByTimeAsync(3500);
 
     await discardSession(services);
 
@@ -98,10 +96,10 @@ describe('pausing', () => {
   test('a photo already taken is kept', async () => {
     const services = setUpSession({ camera: { writeLatencyMs: 500 } });
     await pressShutter(services);
-    await advanceTime(3100);
+    await jest.advanceTimersByTimeAsync(3100);
 
     dispatchSessionEvent({ type: 'pause', reason: 'interrupted' });
-    await advanceTime(1000);
+    await jest.advanceTimersByTimeAsync(1000);
 
     expect(getShotFiles()).toHaveLength(1);
   });
@@ -109,10 +107,10 @@ describe('pausing', () => {
   test('a photo taken after the pause is dropped', async () => {
     const services = setUpSession({ camera: { shutterLatencyMs: 500 } });
     await pressShutter(services);
-    await advanceTime(3100);
+    await jest.advanceTimersByTimeAsync(3100);
 
     dispatchSessionEvent({ type: 'pause', reason: 'interrupted' });
-    await advanceTime(1000);
+    await jest.advanceTimersByTimeAsync(1000);
 
     expect(await listShotFiles(services)).toEqual([]);
   });
@@ -121,11 +119,11 @@ describe('pausing', () => {
 describe('a failed capture', () => {
   const failSecondCapture = async (services, capturePhoto) => {
     await pressShutter(services);
-    await advanceTime(4000);
+    await jest.advanceTimersByTimeAsync(4000);
     services.camera.controller.capturePhoto.mockImplementationOnce(
       capturePhoto,
     );
-    await advanceTime(1000);
+    await jest.advanceTimersByTimeAsync(1000);
   };
   const rejectCapture = () => Promise.reject(new Error('Capture failed'));
 
@@ -135,22 +133,22 @@ describe('a failed capture', () => {
     const [firstShot] = getShots();
 
     resumeSession(useDraftStore.getState().draft);
-    await advanceTime(7000);
+    await jest.advanceTimersByTimeAsync(7000);
 
     expect(getShots()[0]).toBe(firstShot);
     expect(getPhase()).toEqual({ type: 'finished' });
   });
 
-  test('times out when the camera never answers', async () => {
+  test('times out when the camera never responds', async () => {
     const services = setUpSession();
     await failSecondCapture(services, () => new Promise(() => {}));
 
-    await advanceTime(10_000);
+    await jest.advanceTimersByTimeAsync(10_000);
 
     expect(getPhase()).toEqual({ type: 'paused', reason: 'captureFailed' });
   });
 
-  test('is blamed on storage when the disk is full', async () => {
+  test('has the reason storageFull when the disk is full', async () => {
     const services = setUpSession();
 
     await failSecondCapture(services, () => {
@@ -172,10 +170,10 @@ describe('a retake', () => {
 
   test('waits for the shutter, then counts the lead-in only', async () => {
     const { services } = await setUpRetake();
-    await advanceTime(60_000);
+    await jest.advanceTimersByTimeAsync(60_000);
 
     await pressShutter(services);
-    await advanceTime(20_000);
+    await jest.advanceTimersByTimeAsync(20_000);
 
     expect(services.camera.requestTimesMs).toEqual([63_000]);
   });
@@ -184,7 +182,7 @@ describe('a retake', () => {
     const { services } = await setUpRetake();
 
     await pressShutter(services);
-    await advanceTime(3000);
+    await jest.advanceTimersByTimeAsync(3000);
 
     expect(await listShotFiles(services)).toEqual(getShotFiles());
     expect(getShotFiles()).not.toContain('shot-2.jpg');
@@ -197,7 +195,7 @@ describe('a retake', () => {
       .mockRejectedValue(new Error('ENOSPC'));
 
     await pressShutter(services);
-    await advanceTime(3000);
+    await jest.advanceTimersByTimeAsync(3000);
 
     expect(await listShotFiles(services)).toContain('shot-2.jpg');
   });
@@ -205,10 +203,10 @@ describe('a retake', () => {
   test('keeps the old cut when it is cancelled during the capture', async () => {
     const { services, draft } = await setUpRetake({ writeLatencyMs: 500 });
     await pressShutter(services);
-    await advanceTime(3100);
+    await jest.advanceTimersByTimeAsync(3100);
 
     endSession();
-    await advanceTime(1000);
+    await jest.advanceTimersByTimeAsync(1000);
 
     expect(getShots()).toEqual(draft.shots);
     expect(await listShotFiles(services)).toEqual(getShotFiles());

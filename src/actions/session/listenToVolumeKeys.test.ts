@@ -4,8 +4,6 @@ import { useVolumeStore } from '@/stores/volume.store';
 
 import { listenToVolumeKeys } from './listenToVolumeKeys';
 
-const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
-
 let stopListening;
 
 const startListening = async (initialVolume) => {
@@ -17,14 +15,14 @@ const startListening = async (initialVolume) => {
     controller.abort();
     return listening;
   };
-  await advanceTime(300);
+  await jest.advanceTimersByTimeAsync(300);
   return { volume, onPress };
 };
 
 const sendKeyEvents = async (volume, { count, intervalMs, direction = 1 }) => {
   for (let index = 0; index < count; index++) {
     volume.sendKeyEvent(direction);
-    await advanceTime(intervalMs);
+    await jest.advanceTimersByTimeAsync(intervalMs);
   }
 };
 
@@ -98,7 +96,7 @@ test('a listener that starts as another stops restores the volume of the user', 
     jest.fn(),
     controller.signal,
   );
-  await advanceTime(300);
+  await jest.advanceTimersByTimeAsync(300);
   controller.abort();
   await listening;
 

@@ -1,7 +1,8 @@
+import { pressButtonAndWait } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
 import { drawJpeg } from '@test/images';
-import { advanceTime, renderApp } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
 
 import { updateSettings } from '@/actions/updateSettings';
 import { DRAFTS_DIRECTORY } from '@/models/draft';
@@ -27,15 +28,10 @@ const createUnreadablePhoto = (name) => ({
   },
 });
 
-const press = async (name) => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(300);
-};
-
 const importPhotos = async (services, photos) => {
   services.photoPicker.pickPhotos.mockResolvedValue(photos);
   const view = await renderApp(services);
-  await press('Import photos');
+  await pressButtonAndWait('Import photos');
   return view;
 };
 
@@ -65,7 +61,7 @@ describe('importing photos', () => {
       createPhoto(services),
     ]);
 
-    await press('2-cut wide');
+    await pressButtonAndWait('2-cut wide');
 
     expect(
       screen.getAllByRole('button', { name: /^Reshoot cut/ }),
@@ -85,7 +81,7 @@ describe('importing photos', () => {
     ).toBeOnTheScreen();
   });
 
-  it('blames the storage, not the photo, when the disk is full', async () => {
+  it('reports the storage, not the photo, as the cause when the disk is full', async () => {
     const services = createTestServices();
     services.files.getFreeByteCount = async () => 0;
 
@@ -98,7 +94,7 @@ describe('importing photos', () => {
     const services = createTestServices();
     await importPhotos(services, [createPhoto(services)]);
 
-    await press('Cancel');
+    await pressButtonAndWait('Cancel');
 
     expect(await services.files.listDirectory(DRAFTS_DIRECTORY)).toEqual([]);
   });
@@ -107,7 +103,7 @@ describe('importing photos', () => {
     const services = createTestServices();
     await importPhotos(services, [createPhoto(services)]);
 
-    await press('Polaroid');
+    await pressButtonAndWait('Polaroid');
 
     expect(useStatsStore.getState().cutsTaken).toBe(0);
   });

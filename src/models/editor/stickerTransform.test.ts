@@ -1,16 +1,10 @@
+import { buildSticker } from '@test/buildSticker';
 import fc from 'fast-check';
 
 import { stickerSchema } from '../sticker';
 import { transformSticker } from './stickerTransform';
 
-const STICKER = {
-  setId: 'hearts',
-  glyphId: 'redHeart',
-  x: 0.5,
-  y: 0.5,
-  scale: 1,
-  rotation: 0,
-};
+const STICKER = buildSticker();
 
 it('adds the movement and rotation, and multiplies the scale', () => {
   const delta = { x: 0.25, y: -0.25, scaleFactor: 2, rotation: 30 };

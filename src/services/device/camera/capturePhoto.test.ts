@@ -1,8 +1,16 @@
 import '@test/device/mockFileSystem';
 
-import { createBlankImage, liveImages } from '@test/device/nitroImageMock';
+import {
+  createBlankImage,
+  createImage,
+  liveImages,
+} from '@test/device/nitroImageMock';
 import { flushPromises, setPlatform } from '@test/device/platform';
+import { decodeImage } from '@test/images';
+import { expectColor } from '@test/pixels';
+import sharp from 'sharp';
 
+import { fileService } from '../fileService';
 import { capturePhoto } from './capturePhoto';
 
 const onShutter = jest.fn();
@@ -62,6 +70,21 @@ it('reports the shutter once when the callback comes after the photo', async () 
   Object.values(callbacks).forEach((callback) => callback());
 
   expect(onShutter).toHaveBeenCalledTimes(1);
+});
+
+it('adds no flip to the one that the mirror mode has applied', async () => {
+  const darkLeftHalf = sharp(Buffer.of(0, 255), {
+    raw: { width: 2, height: 1, channels: 1 },
+  }).resize(40, 20, { fit: 'fill', kernel: 'nearest' });
+  photo.toImageAsync.mockReturnValueOnce(createImage(darkLeftHalf));
+
+  await capturePhoto(photoOutput, REQUEST);
+
+  const { getPixel } = await decodeImage(
+    await fileService.readBytes(REQUEST.outputPath),
+  );
+  expectColor(getPixel(4, 10), '#000000');
+  expectColor(getPixel(36, 10), '#ffffff');
 });
 
 it('disposes the photo and every image', async () => {
