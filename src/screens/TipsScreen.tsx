@@ -5,22 +5,22 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { TipIllustration } from '@/components/tips/TipIllustration';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 const TIP_IDS = ['propUp', 'interval', 'light'] as const;
 
 export const TipsScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const isLandscape = useIsLandscape();
   return (
     <ScrollScreen title={t('common.tips')}>
       {TIP_IDS.map((tipId) => (
         <View
           key={tipId}
-          className={`overflow-hidden rounded-card bg-surface ${isWide ? 'flex-row' : 'flex-col'}`}
+          className={`overflow-hidden rounded-card bg-surface ${isLandscape ? 'flex-row' : 'flex-col'}`}
         >
           <View
-            className={`justify-end bg-control ${isWide ? 'w-1/2' : 'w-full'}`}
+            className={`justify-end bg-control ${isLandscape ? 'w-1/2' : 'w-full'}`}
           >
             <View className="aspect-[16/7] w-full">
               <TipIllustration tipId={tipId} />

@@ -24,7 +24,7 @@ export const SheetPreviewError = ({
   const { t } = useTranslation();
   const isStripUnreadable = error instanceof UnreadableStripError;
   return (
-    <View className="max-w-80 items-center gap-3">
+    <View className="w-full max-w-md flex-1 items-center justify-center gap-3 rounded-card bg-surface px-3">
       <Icon name="image-broken-variant" size={36} color="muted" />
       <AppText role="alert" size="sm" className="text-center">
         {isStripUnreadable

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import {
   LANGUAGE_CODES,
   LANGUAGE_NAMES,
@@ -27,9 +28,14 @@ export const LanguageSheet = ({
   onClose,
 }: Props): ReactElement => {
   const { t } = useTranslation();
+  const widthClass = useIsLandscape() ? 'w-1/2' : 'w-full';
   return (
     <Sheet isOpen={isOpen} title={t('settings.language')} onClose={onClose}>
-      <View role="radiogroup" aria-label={t('settings.language')}>
+      <View
+        role="radiogroup"
+        aria-label={t('settings.language')}
+        className="flex-row flex-wrap"
+      >
         {LANGUAGE_CODES.map((code) => {
           const isSelected = code === language;
           return (
@@ -40,7 +46,7 @@ export const LanguageSheet = ({
               accessibilityLanguage={code}
               pressedScale={0.99}
               onPress={() => onSelect(code)}
-              className={`min-h-12 flex-row items-center justify-between rounded-tile px-4 ${isSelected ? 'bg-accentSurface' : 'bg-transparent'}`}
+              className={`min-h-11 flex-row items-center justify-between rounded-tile px-4 ${widthClass} ${isSelected ? 'bg-accentSurface' : 'bg-transparent'}`}
             >
               <AppText color={isSelected ? 'accent' : 'foreground'}>
                 {LANGUAGE_NAMES[code]}

@@ -31,16 +31,18 @@ export const RankingCard = <Id extends string>({
           className="min-h-[52px] flex-row items-center gap-3"
         >
           <View className="w-8 items-center">{renderPicture(id)}</View>
-          <AppText className="flex-1">{getLabel(id)}</AppText>
-          <View className="h-1 w-1/4 rounded-full bg-outline">
-            <View
-              className="h-1 min-w-1 rounded-full bg-accent"
-              style={{ width: `${(100 * count) / maxCount}%` }}
-            />
+          <View className="flex-1 gap-1.5 pb-2.5 pt-1.5">
+            <View className="flex-row justify-between gap-3">
+              <AppText className="shrink">{getLabel(id)}</AppText>
+              <AppText color="muted">{t('stats.count', { count })}</AppText>
+            </View>
+            <View className="h-1 rounded-full bg-outline">
+              <View
+                className="h-1 min-w-1 rounded-full bg-accent"
+                style={{ width: `${(100 * count) / maxCount}%` }}
+              />
+            </View>
           </View>
-          <AppText color="muted" className="min-w-10 text-right">
-            {t('stats.count', { count })}
-          </AppText>
         </View>
       ))}
     </Card>

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { PressableScale } from '@/components/PressableScale';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { useNoteStore } from '@/stores/note.store';
 
@@ -20,6 +21,7 @@ interface Props {
 export const NoteRow = ({ stripId, text, onEdit }: Props): ReactElement => {
   const { t } = useTranslation();
   const services = useServices();
+  const maxLineCount = useIsLandscape() ? 5 : 2;
   const hasSaveFailed = useNoteStore(
     (state) => state.unsavedNotes[stripId]?.hasSaveFailed,
   );
@@ -41,7 +43,7 @@ export const NoteRow = ({ stripId, text, onEdit }: Props): ReactElement => {
           <AppText
             size="sm"
             color={text ? 'foreground' : 'muted'}
-            numberOfLines={hasSaveFailed ? 1 : 2}
+            numberOfLines={hasSaveFailed ? 1 : maxLineCount}
           >
             {text || t('note.add')}
           </AppText>

@@ -50,7 +50,7 @@ export const ViewerControls = ({
   }
   return (
     <View>
-      <View className="w-full max-w-content flex-row items-center self-center px-5">
+      <View className="w-full max-w-content flex-row items-center self-center px-5 pb-1.5">
         <NoteRow
           stripId={id}
           text={note}
