@@ -43,8 +43,9 @@ test('a shared GIF plays back and forth once when the loop is off', async ({
 });
 
 test('Cancel stops the encoding and saves nothing', async ({ page, app }) => {
-  await app.launch({ path: '/gif/sample-1', strips: 1 });
+  await app.launch({ strips: 1 });
   await app.addFault({ operation: 'read', effect: 'stall', target: 'cut-3' });
+  await app.navigate('/gif/sample-1');
   const saveButton = page.getByRole('button', { name: t('gif.save') });
   await saveButton.click();
 

@@ -59,6 +59,8 @@ export const createGifFile = async (
   const sources = orderGifFrames(getStripCellSources(strip), playback);
   const writer = createGifWriter(playback);
 
+  // Lets the busy state show, since a cut that the preview holds loads without yielding.
+  await waitForNextFrame();
   for (const [index, source] of sources.entries()) {
     writer.writeFrame(await loadFrame(services, source, request));
     onProgress?.(index + 1);

@@ -31,8 +31,8 @@ const getCellImageKey = (
   [path, crop.zoom, crop.centerX, crop.centerY, width, height].join();
 
 /**
- * Shares one decoded cell among its current users, so the Editor opens with the images of Review
- * and a 1× export with those of the Editor. Nothing stays cached without a user.
+ * Shares one decoded cell among its current users, so the Editor opens with the images of Review,
+ * and a 1× export or a GIF uses those of its preview. Nothing stays cached without a user.
  */
 export const acquireCellImage = async (
   services: Pick<Services, 'files'>,

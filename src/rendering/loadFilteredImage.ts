@@ -6,8 +6,8 @@ import type { CellSource } from '@/models/cellSource';
 import type { FilterId } from '@/models/filter';
 import type { Services } from '@/services/services';
 
+import { acquireCellImage } from './cellImageCache';
 import { renderFilteredImage } from './drawPhoto';
-import { loadCellImage } from './loadCellImage';
 
 /** Returns the crop of `source` at `size` with the filter applied. The caller disposes it. */
 export const loadFilteredImage = (
@@ -17,6 +17,6 @@ export const loadFilteredImage = (
   filterId: FilterId,
 ): Promise<SkImage> =>
   runWithDisposalAsync(async (track) => {
-    const image = track(await loadCellImage(services, source, size));
+    const { image } = track(await acquireCellImage(services, source, size));
     return renderFilteredImage(image, filterId);
   });

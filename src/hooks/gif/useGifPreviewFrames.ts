@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
 
 import { getStripCellSources } from '@/actions/stripPaths';
-import { runWithDisposalAsync } from '@/helpers/disposal';
+import { runWithDisposal } from '@/helpers/disposal';
 import { startAbortableTask } from '@/helpers/startAbortableTask';
 import type { FilterId } from '@/models/filter';
 import { computeGifSize } from '@/models/gif';
 import type { Strip } from '@/models/strip';
+import { acquireCellImage } from '@/rendering/cellImageCache';
+import { renderFilteredImage } from '@/rendering/drawPhoto';
 import { encodeDataUri } from '@/rendering/encodeDataUri';
-import { loadFilteredImage } from '@/rendering/loadFilteredImage';
 
 import { useServices } from '../useServices';
 
@@ -33,12 +34,16 @@ export const useGifPreviewFrames = (
 
     const loadFrames = async (signal: AbortSignal): Promise<void> => {
       for (const [index, source] of getStripCellSources(strip).entries()) {
-        const uri = await runWithDisposalAsync(async (track) =>
-          encodeDataUri(
-            track(await loadFilteredImage(services, source, size, filterId)),
-          ),
+        const cut = await acquireCellImage(services, source, size);
+        if (signal.aborted) {
+          cut.dispose();
+          return;
+        }
+        // Held while the preview shows, so that encoding the GIF decodes no cut again.
+        signal.addEventListener('abort', cut.dispose);
+        const uri = runWithDisposal((track) =>
+          encodeDataUri(track(renderFilteredImage(cut.image, filterId))),
         );
-        if (signal.aborted) return;
         setUris((previousUris) => [
           ...previousUris.slice(0, index),
           uri,
