@@ -3,7 +3,7 @@
 import { SkiaPictureView, type SkPicture } from '@shopify/react-native-skia';
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, View, type ViewStyle } from 'react-native';
 
 import { useDisposableState } from '@/hooks/useDisposableState';
 import { useStripAssets } from '@/hooks/useStripAssets';
@@ -11,6 +11,9 @@ import type { CellSource } from '@/models/cellSource';
 import type { Design } from '@/models/design';
 import { recordStripPicture } from '@/rendering/recordStripPicture';
 import { colors } from '@/theme/tokens';
+
+/** In points. */
+const CANVAS_SIZE_STEP = 128;
 
 interface Props {
   design: Design;
@@ -24,6 +27,18 @@ interface Props {
   /** Called when a cut or font cannot be loaded. A new `key` retries. */
   onError: (error: unknown) => void;
 }
+
+/**
+ * A resize recreates the canvas's GPU surface, and the margin and gap sliders change the strip's
+ * size on every frame. So the canvas grows in large steps, and the part past the strip is clipped.
+ */
+const getCanvasStyle = (width: number, height: number): ViewStyle => ({
+  position: 'absolute',
+  left: 0,
+  top: 0,
+  width: Math.ceil(width / CANVAS_SIZE_STEP) * CANVAS_SIZE_STEP,
+  height: Math.ceil(height / CANVAS_SIZE_STEP) * CANVAS_SIZE_STEP,
+});
 
 /** The live strip. Only a new photo, crop or layout decodes an image; other changes just redraw. */
 export const StripPreview = ({
@@ -55,11 +70,14 @@ export const StripPreview = ({
 
   return (
     <View
-      className="items-center justify-center pointer-events-none"
+      className="items-center justify-center overflow-hidden pointer-events-none"
       style={{ width, height }}
     >
       {picture && (
-        <SkiaPictureView picture={picture} style={{ width, height }} />
+        <SkiaPictureView
+          picture={picture}
+          style={getCanvasStyle(width, height)}
+        />
       )}
       {!picture && !hasFailed && (
         <ActivityIndicator

@@ -1,4 +1,4 @@
-import { decodeImage } from '@test/images';
+import { CUT_COLORS, decodeImage } from '@test/images';
 import { expectColor, findInkBounds } from '@test/pixels';
 import { createScene, exportAndDecode } from '@test/stripScene';
 
@@ -6,6 +6,20 @@ import { drawStrip } from './drawStrip';
 import { encodeImage } from './encodeImage';
 import { loadStripAssets } from './loadStripAssets';
 import { renderImage } from './renderImage';
+
+it('draws a rounded cell without a seam at a fractional scale', async () => {
+  const { services, design, sources } = await createScene({ radius: 37 });
+  const assets = await loadStripAssets(services, design, sources, 0.1);
+
+  const strip = renderImage({ width: 66, height: 198 }, (canvas) => {
+    canvas.scale(0.11, 0.11);
+    drawStrip(canvas, { design, assets });
+  });
+
+  const image = await decodeImage(encodeImage(strip, 'png').bytes);
+  for (let y = 4; y < 45; y += 1)
+    expectColor(image.getPixel(33, y), CUT_COLORS[0]);
+});
 
 describe('frames', () => {
   it('splits a duotone frame along a line that rises to the right', async () => {
