@@ -52,6 +52,7 @@ export const EditorCanvas = ({
       {size && !hasFailed && (
         <StripCanvas
           design={draft.design}
+          committedDesign={committedDraft.design}
           // Each new crop decodes its photo, so the strip does not follow the zoom slider.
           sources={getDraftCellSources(committedDraft)}
           size={size}

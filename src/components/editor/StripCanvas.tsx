@@ -16,7 +16,9 @@ import { StickerSelection } from './StickerSelection';
 import { StripTargets } from './StripTargets';
 
 interface Props {
+  /** Includes the drag in progress. */
   design: Design;
+  committedDesign: Design;
   sources: readonly (CellSource | null)[];
   size: Size;
   /** False while another view covers the strip. */
@@ -27,6 +29,7 @@ interface Props {
 /** The live strip, whose cuts and stickers respond to touch. */
 export const StripCanvas = ({
   design,
+  committedDesign,
   sources,
   size,
   isInteractive,
@@ -59,8 +62,9 @@ export const StripCanvas = ({
         <GestureDetector gesture={canvasGesture}>
           <View collapsable={false} className="absolute inset-0">
             <StripTargets
-              design={design}
-              viewport={viewport}
+              // The targets are invisible, so they skip the renders of a slider's drag.
+              design={committedDesign}
+              size={size}
               selectedStickerIndex={selectedIndex}
             />
           </View>

@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 
+import type { Size } from '@/helpers/rect';
 import type { Design } from '@/models/design';
 import {
+  computeStripViewport,
   getStickerCenter,
   getStickerTargetSize,
-  type StripViewport,
 } from '@/models/editor/stickerGeometry';
 import { computeStripGeometry } from '@/models/stripGeometry';
 import {
@@ -24,17 +25,20 @@ const clearFocus = (): void => {
 
 interface Props {
   design: Design;
-  viewport: StripViewport;
+  /** The size of the canvas around the strip. */
+  size: Size;
   selectedStickerIndex: number | null;
 }
 
 /** Invisible buttons over the cuts and stickers, for taps and screen readers. */
-export const StripTargets = ({
+export const StripTargets = memo(function StripTargets({
   design,
-  viewport,
+  size,
   selectedStickerIndex,
-}: Props): ReactElement => {
+}: Props): ReactElement {
   const { t } = useTranslation();
+  const geometry = computeStripGeometry(design);
+  const viewport = computeStripViewport(geometry, size);
   const { pointsPerPixel } = viewport;
 
   const handleCellPress = (cellIndex: number): void => {
@@ -50,7 +54,7 @@ export const StripTargets = ({
         onPress={clearFocus}
         style={StyleSheet.absoluteFill}
       />
-      {computeStripGeometry(design).cellRects.map((rect, index) => (
+      {geometry.cellRects.map((rect, index) => (
         <Pressable
           key={index}
           role="button"
@@ -67,7 +71,7 @@ export const StripTargets = ({
       ))}
       {design.stickers.map((sticker, index) => {
         const { x, y } = getStickerCenter(sticker, viewport);
-        const size = getStickerTargetSize(sticker, viewport);
+        const targetSize = getStickerTargetSize(sticker, viewport);
         return (
           <Pressable
             key={index}
@@ -77,14 +81,14 @@ export const StripTargets = ({
             onPress={() => selectSticker(index)}
             className="absolute"
             style={{
-              left: x - size / 2,
-              top: y - size / 2,
-              width: size,
-              height: size,
+              left: x - targetSize / 2,
+              top: y - targetSize / 2,
+              width: targetSize,
+              height: targetSize,
             }}
           />
         );
       })}
     </>
   );
-};
+});
