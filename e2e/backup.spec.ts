@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import JSZip from 'jszip';
 
-import { downloadBackup, pickBackup, pressButton } from './support/backup';
+import { downloadBackup, pickBackup } from './support/backup';
+import { getButton, pressButton } from './support/buttons';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
 
@@ -27,14 +28,11 @@ const deleteAllStrips = async (page: Page) => {
   await pressButton(page, t('library.select'));
   await pressButton(page, t('library.selectAll'));
   await pressButton(page, t('common.delete'));
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('common.delete') })
-    .click();
+  await pressButton(page.getByRole('dialog'), t('common.delete'));
   await page.getByRole('heading', { name: t('library.emptyTitle') }).waitFor();
 };
 
-test('acceptance check 11: replace returns the deleted strips, their notes and the settings', async ({
+test('acceptance 11: replace returns the deleted strips, their notes and the settings', async ({
   page,
   app,
 }) => {
@@ -75,7 +73,8 @@ test('a truncated backup is refused and the library stays', async ({
   await expect(
     page.getByRole('dialog', { name: t('backup.failure.unreadableTitle') }),
   ).toBeVisible();
-  await pressButton(page, t('common.close'));
+  // The sheet's backdrop has the same label.
+  await getButton(page, t('common.close')).last().click();
   await expect(
     page.getByRole('heading', {
       name: t('common.stripCount', { count: 1 }),

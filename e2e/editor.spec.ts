@@ -1,30 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
+import { buildSticker } from '@test/buildSticker';
 import sharp from 'sharp';
 
-import type { Sticker } from '@/models/sticker';
-
-import { getButton } from './support/buttons';
-import {
-  captureRect,
-  extractCell,
-  getCut,
-  openEditAgain,
-  readStrip,
-  saveStrip,
-} from './support/editor';
-import { compareImages, findRedCentroid } from './support/measureImages';
+import { getButton, pressButton } from './support/buttons';
+import { getCut, saveStrip } from './support/editor';
+import { findRedCentroid } from './support/measureImages';
 import { expect, test } from './support/test';
 import { dragTouches, getCenter, offsetPoint } from './support/touches';
 import { t } from './support/translate';
 
-const HEART: Sticker = {
-  setId: 'hearts',
-  glyphId: 'redHeart',
-  x: 0.5,
-  y: 0.5,
-  scale: 2,
-  rotation: 0,
-};
+const HEART = buildSticker({ scale: 2 });
 
 const getHeart = (page: Page): Locator =>
   page.getByRole('radio', { name: t('stickers.glyphs.redHeart') });
@@ -77,9 +62,9 @@ test.describe('stickers', () => {
       [offsetPoint(center, -25, 0), offsetPoint(center, -45, -45)],
       [offsetPoint(center, 25, 0), offsetPoint(center, 45, 45)],
     ]);
-    await getButton(page, t('editor.undo')).click();
+    await pressButton(page, t('editor.undo'));
     await expect(getButton(page, t('editor.undo'))).toBeDisabled();
-    await getButton(page, t('editor.redo')).click();
+    await pressButton(page, t('editor.redo'));
 
     const [sticker] = (await saveStrip(page, app)).strip.stickers;
     expect(sticker!.scale).toBeGreaterThan(2.5);
@@ -130,134 +115,11 @@ test('Back returns to Review, and Finish reopens the same design', async ({
   await page.setViewportSize({ width: 844, height: 390 });
   await app.launch({ path: '/review', draft: { stage: 'review' } });
   const mintFrame = page.getByRole('radio', { name: t('frames.mint') });
-  await getButton(page, t('review.finish')).click();
+  await pressButton(page, t('review.finish'));
   await mintFrame.click();
 
-  await getButton(page, t('common.back')).click();
-  await getButton(page, t('review.finish')).click();
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('review.finish'));
 
   await expect(mintFrame).toBeChecked();
-});
-
-test.describe('Adjust cuts', () => {
-  test.beforeEach(({ app }) =>
-    app.launch({ path: '/editor', draft: { stage: 'editing' } }),
-  );
-
-  test('the export has the part of a cut that was pinched and dragged into its cell', async ({
-    page,
-    app,
-  }) => {
-    await getCut(page, 2).tap();
-    const cellRect = (await page.getByTestId('crop-cell').boundingBox())!;
-    const center = await getCenter(page.getByTestId('crop-cell'));
-
-    await dragTouches(page, [
-      [offsetPoint(center, -40, 0), offsetPoint(center, -100, 0)],
-      [offsetPoint(center, 40, 0), offsetPoint(center, 100, 0)],
-    ]);
-    await dragTouches(page, [[center, offsetPoint(center, 90, 40)]]);
-    const shownCell = await captureRect(page, cellRect);
-
-    const { strip, image } = await saveStrip(page, app);
-    expect(strip.cuts[1]!.crop.zoom).toBeGreaterThan(1.5);
-    expect(strip.cuts[1]!.crop.centerX).toBeLessThan(0.45);
-    expect(
-      await compareImages(shownCell, await extractCell(image, 1)),
-    ).toBeLessThan(8);
-  });
-
-  test('a swap moves the first cut to the last cell of the export', async ({
-    page,
-    app,
-  }) => {
-    await expect(page.getByRole('progressbar')).toHaveCount(0);
-    const firstCut = await captureRect(
-      page,
-      (await getCut(page, 1).boundingBox())!,
-    );
-    await getCut(page, 1).click();
-
-    await getButton(page, t('editor.cut.swapWith', { number: 4 })).click();
-
-    const { image } = await saveStrip(page, app);
-    const lastCellDifference = await compareImages(
-      firstCut,
-      await extractCell(image, 3),
-    );
-    const firstCellDifference = await compareImages(
-      firstCut,
-      await extractCell(image, 0),
-    );
-    expect(lastCellDifference).toBeLessThan(firstCellDifference / 2);
-  });
-
-  test('another layout with the same cut count sets the size of the export', async ({
-    page,
-    app,
-  }) => {
-    await page.getByRole('tab', { name: t('editor.tabs.layout') }).click();
-    await page
-      .getByRole('radio', { name: t('editor.layout.sections.cuts') })
-      .click();
-
-    await page.getByRole('radio', { name: t('layouts.grid4') }).click();
-
-    const { image } = await saveStrip(page, app);
-    expect(await sharp(image).metadata()).toMatchObject({
-      width: 1200,
-      height: 1800,
-    });
-  });
-});
-
-test.describe('Edit again', () => {
-  test.beforeEach(async ({ page, app }) => {
-    await app.launch({
-      path: '/viewer/sample-1',
-      strips: [
-        {
-          layoutId: 'strip4',
-          frameId: 'white',
-          stickers: [HEART],
-          favourite: true,
-          note: 'Seoul',
-        },
-      ],
-    });
-    await openEditAgain(page);
-    await page.getByRole('radio', { name: t('frames.cherry') }).click();
-  });
-
-  test('saving over a strip keeps its id, date, note, favourite and the rest of its design', async ({
-    page,
-    app,
-  }) => {
-    const { createdAt } = (await readStrip(app, 'sample-1')).strip;
-
-    const { strip } = await saveStrip(page, app, t('editor.save.overwrite'));
-
-    expect(strip).toMatchObject({
-      id: 'sample-1',
-      createdAt,
-      note: 'Seoul',
-      favourite: true,
-      stickers: [HEART],
-      frameId: 'cherry',
-    });
-  });
-
-  test('saving a copy leaves the original, and Back then leaves the Viewer', async ({
-    page,
-    app,
-  }) => {
-    const original = await readStrip(app, 'sample-1');
-
-    const { strip } = await saveStrip(page, app, t('editor.save.copy'));
-    await getButton(page, t('common.back')).click();
-
-    expect(strip.frameId).toBe('cherry');
-    expect(await readStrip(app, 'sample-1')).toEqual(original);
-    await expect(page).toHaveURL('/');
-  });
 });

@@ -1,3 +1,4 @@
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
 
@@ -30,9 +31,7 @@ for (const path of DEEP_LINKS) {
     await app.restart(path);
     await expect(page.getByRole('heading').first()).toBeVisible();
 
-    await page
-      .getByRole('button', { name: t('common.back'), exact: true })
-      .click();
+    await pressButton(page, t('common.back'));
 
     await expect(page.getByRole('button', { name: 'Shutter' })).toBeEnabled();
   });

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import { pressButton } from './support/buttons';
 import { captureDownload, captureDownloads } from './support/downloads';
 import { waitUntilSettled } from './support/settle';
 import { expect, test } from './support/test';
@@ -12,9 +13,7 @@ test('acceptance 10: two strips selected in the Library make a 1200×1800 sheet 
   app,
 }) => {
   await app.launch({ path: '/library', strips: 2 });
-  await page
-    .getByRole('button', { name: t('library.select'), exact: true })
-    .click();
+  await pressButton(page, t('library.select'));
   await page.getByRole('button', { name: t('library.selectAll') }).click();
   await page.getByRole('button', { name: t('library.print') }).click();
 

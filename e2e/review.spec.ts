@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { DRAFTS_DIRECTORY } from '@/models/draft';
-import type { Strip } from '@/models/strip';
 
+import { pressButton } from './support/buttons';
 import {
   captureDownload,
   type DownloadedFile,
@@ -11,10 +11,9 @@ import {
   readMeanColor,
 } from './support/downloads';
 import { drawQuadrantPhoto, QUADRANT_COLORS } from './support/photos';
+import { readStrip, STRIPS_DIRECTORY } from './support/strips';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
-
-const STRIPS_DIRECTORY = 'documents/libraries/1/strips';
 
 /** The flip and clockwise rotation that store an upright photo under each EXIF orientation. */
 const STORED_TRANSFORMS = [
@@ -28,17 +27,14 @@ const STORED_TRANSFORMS = [
   { orientation: 8, isFlopped: false, degrees: 90 },
 ];
 
-const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
-
 const importPhotos = (page: Page, files: DownloadedFile[]) =>
-  pickFiles(page, files, () => press(page, t('common.importPhotos')));
+  pickFiles(page, files, () => pressButton(page, t('common.importPhotos')));
 
 const saveAndShareStrip = async (page: Page) => {
-  await press(page, t('review.finish'));
-  await press(page, t('common.save'));
+  await pressButton(page, t('review.finish'));
+  await pressButton(page, t('common.save'));
   const file = await captureDownload(page, () =>
-    press(page, t('common.share')),
+    pressButton(page, t('common.share')),
   );
   return file.data;
 };
@@ -164,16 +160,13 @@ test('with extra shots, the strip keeps only the picked shots, in the picked ord
       intervalSec: 1,
     },
   });
-  await press(page, 'Shutter');
+  await pressButton(page, 'Shutter');
   const pickedByteCounts = [await pickShot(page, 4), await pickShot(page, 2)];
 
   await saveAndShareStrip(page);
 
   const [stripId] = await app.callControl('listDirectory', STRIPS_DIRECTORY);
-  const record = await app.readFile(
-    `${STRIPS_DIRECTORY}/${stripId}/strip.json`,
-  );
-  const { cuts }: Strip = JSON.parse(record.toString());
+  const { cuts } = (await readStrip(app, stripId!)).strip;
   expect(cuts.map((cut) => cut.bytes)).toEqual(pickedByteCounts);
   expect(await app.callControl('listDirectory', DRAFTS_DIRECTORY)).toEqual([]);
 });

@@ -3,8 +3,10 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { downloadBackup, pickBackup, pressButton } from '../support/backup';
+import { downloadBackup, pickBackup } from '../support/backup';
+import { pressButton } from '../support/buttons';
 import type { Scenario } from '../support/scenario';
+import { STRIPS_DIRECTORY } from '../support/strips';
 import { t } from '../support/translate';
 
 const FIXTURE_PATH = path.join(__dirname, '../../test/fixtures/backup-v1.zip');
@@ -42,7 +44,7 @@ export const scenarios: Scenario[] = [
     path: '/backup',
     strips: 2,
     prepare: async ({ page, app }) => {
-      const directory = 'documents/libraries/1/strips/sample-2';
+      const directory = `${STRIPS_DIRECTORY}/sample-2`;
       const names = await app.callControl('listDirectory', directory);
       const cutName = names.find((name) => name.startsWith('cut'));
       await app.callControl('deleteFile', `${directory}/${cutName}`);

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { pressButton } from '../support/buttons';
 import type { Scenario } from '../support/scenario';
+import { STRIPS_DIRECTORY } from '../support/strips';
 import { t } from '../support/translate';
 
 const selectStrips = async (page: Page): Promise<void> => {
@@ -76,10 +77,7 @@ export const scenarios: Scenario[] = [
     name: 'library-missing-file',
     strips: 2,
     prepare: async ({ page, app }) => {
-      await app.callControl(
-        'deleteFile',
-        'documents/libraries/1/strips/sample-2',
-      );
+      await app.callControl('deleteFile', `${STRIPS_DIRECTORY}/sample-2`);
       await app.navigate('/library');
       await page.getByText(t('library.missingFile')).waitFor();
     },

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Scenario } from '../support/scenario';
+import { STRIPS_DIRECTORY } from '../support/strips';
 import { t } from '../support/translate';
 
 const NOTE =
@@ -20,7 +21,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'viewer-note-editor',
     path: '/viewer/sample-1',
-    strips: [{ layoutId: 'grid4' }],
+    strips: [{ layoutId: 'grid4', frameId: 'black' }],
     prepare: ({ page }) =>
       page.getByRole('button', { name: t('note.add') }).click(),
   },
@@ -57,6 +58,17 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'viewer-story-failed',
+    path: '/viewer/sample-1',
+    strips: 1,
+    prepare: async ({ page, app }) => {
+      await app.addFault({ operation: 'write', effect: 'failAlways' });
+      await openMenu(page);
+      await page.getByRole('button', { name: t('story.title') }).click();
+      await page.getByText(t('story.failed')).waitFor();
+    },
+  },
+  {
     name: 'viewer-gallery-denied',
     path: '/viewer/sample-1',
     strips: 1,
@@ -70,10 +82,7 @@ export const scenarios: Scenario[] = [
     name: 'viewer-missing-file',
     strips: 1,
     prepare: async ({ page, app }) => {
-      await app.callControl(
-        'deleteFile',
-        'documents/libraries/1/strips/sample-1',
-      );
+      await app.callControl('deleteFile', `${STRIPS_DIRECTORY}/sample-1`);
       await app.navigate('/viewer/sample-1');
       await page.getByText(t('viewer.missingTitle')).waitFor();
     },

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './buttons';
 import { captureDownload, type DownloadedFile, pickFiles } from './downloads';
 import { t } from './translate';
-
-export const pressButton = (page: Page, name: string): Promise<void> =>
-  page.getByRole('button', { name, exact: true }).last().click();
 
 /** Creates a backup on the Backup screen and returns the shared zip. Its result sheet stays open. */
 export const downloadBackup = (page: Page): Promise<DownloadedFile> =>

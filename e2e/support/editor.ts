@@ -2,27 +2,14 @@ import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import type { Rect } from '@/helpers/rect';
-import type { Strip } from '@/models/strip';
 
 import type { AppDriver } from './AppDriver';
-import { getButton } from './buttons';
+import { getButton, pressButton } from './buttons';
+import { readStrip } from './strips';
 import { t } from './translate';
-
-const STRIPS_DIRECTORY = 'documents/libraries/1/strips';
 
 export const getCut = (page: Page, number: number): Locator =>
   getButton(page, t('editor.cut.adjust', { number }));
-
-export const readStrip = async (
-  app: AppDriver,
-  stripId: string,
-): Promise<{ strip: Strip; image: Buffer }> => {
-  const directory = `${STRIPS_DIRECTORY}/${stripId}`;
-  const strip = JSON.parse(
-    String(await app.readFile(`${directory}/strip.json`)),
-  );
-  return { strip, image: await app.readFile(`${directory}/${strip.filePath}`) };
-};
 
 /** Presses the buttons that save, and returns the strip that the Viewer then shows. */
 export const saveStrip = async (
@@ -30,8 +17,8 @@ export const saveStrip = async (
   app: AppDriver,
   modeLabel?: string,
 ): ReturnType<typeof readStrip> => {
-  await getButton(page, t('common.save')).click();
-  if (modeLabel) await getButton(page, modeLabel).click();
+  await pressButton(page, t('common.save'));
+  if (modeLabel) await pressButton(page, modeLabel);
   await page.waitForURL(/\/viewer\/.*saved=1/);
   return readStrip(app, new URL(page.url()).pathname.split('/').at(-1)!);
 };
@@ -50,7 +37,7 @@ export const captureRect = (page: Page, clip: Rect): Promise<Buffer> =>
   page.screenshot({ clip, scale: 'css' });
 
 export const openEditAgain = async (page: Page): Promise<void> => {
-  await getButton(page, t('viewer.more')).click();
+  await pressButton(page, t('viewer.more'));
   await page.getByRole('button', { name: t('viewer.editAgain') }).click();
   await getCut(page, 1).waitFor();
 };
