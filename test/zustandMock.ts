@@ -1,11 +1,16 @@
+import { watchSubscriptions } from './watchSubscriptions';
+
 const zustand = jest.requireActual('zustand');
 
 const stores = [];
 
-/** zustand's `create`, which also registers the store for `resetStores`. */
+/** zustand's `create`, which also registers the store for `resetStores` and `countSubscriptions`. */
 export const create = (initializer) => {
   if (!initializer) return create;
-  const store = zustand.create(initializer);
+  const store = zustand.create((setState, getState, api) => {
+    watchSubscriptions(api, 'subscribe');
+    return initializer(setState, getState, api);
+  });
   stores.push(store);
   return store;
 };

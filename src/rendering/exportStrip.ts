@@ -19,7 +19,7 @@ import { renderImage } from './renderImage';
 import { resizeImage } from './resizeImage';
 
 /** A tile of the Library's three-column grid is up to 200 points tall, at 3 pixels a point. */
-const THUMBNAIL_EDGE_PX = 600;
+export const THUMBNAIL_EDGE_PX = 600;
 
 export interface StripExport {
   image: EncodedImage;
