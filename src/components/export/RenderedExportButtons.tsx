@@ -45,7 +45,6 @@ export const RenderedExportButtons = ({
   const exportToDestination = async (
     destination: Destination,
   ): Promise<void> => {
-    setBusyDestination(destination);
     const batch = {
       title: progressTitle,
       totalCount: stepCount,
@@ -63,11 +62,13 @@ export const RenderedExportButtons = ({
       await (destination === 'share' ? shareFiles(files) : saveFiles(files));
       await deleteExportFiles(services, files);
     }
-    setBusyDestination(null);
   };
 
-  const saveToGallery = async (): Promise<void> => {
-    if (await requestGalleryAccess()) await exportToDestination('gallery');
+  const handlePress = async (destination: Destination): Promise<void> => {
+    setBusyDestination(destination);
+    const isAllowed = destination === 'share' || (await requestGalleryAccess());
+    if (isAllowed) await exportToDestination(destination);
+    setBusyDestination(null);
   };
 
   return (
@@ -78,7 +79,7 @@ export const RenderedExportButtons = ({
         label={t('common.share')}
         isBusy={busyDestination === 'share'}
         disabled={busyDestination === 'gallery'}
-        onPress={() => void exportToDestination('share')}
+        onPress={() => void handlePress('share')}
         className="shrink grow"
       />
       <Button
@@ -86,7 +87,7 @@ export const RenderedExportButtons = ({
         label={saveLabel}
         isBusy={busyDestination === 'gallery'}
         disabled={busyDestination === 'share'}
-        onPress={() => void saveToGallery()}
+        onPress={() => void handlePress('gallery')}
         className="shrink grow"
       />
       {progressSheet}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { StripImage } from '@/components/library/StripImage';
+import { StripOutline } from '@/components/StripOutline';
 import { computeContainedRect, type Size } from '@/helpers/rect';
 import type { StripSummary } from '@/models/stripSummary';
 
@@ -57,6 +58,9 @@ export const ViewerPage = ({
   >('loading');
   const { width, height } = computeContainedRect(summary, maxSize);
   const printingPhase = imageStatus === 'loaded' ? 'printing' : 'waiting';
+  // A PNG has transparent corners, whose radius the summary does not hold.
+  const hasOutline =
+    summary.format === 'jpg' && imageStatus === 'loaded' && !isPrinting;
 
   return (
     <View aria-hidden={!isCurrent}>
@@ -79,6 +83,7 @@ export const ViewerPage = ({
           />
         </PrinterMotion>
       )}
+      {hasOutline && <StripOutline radius={0} />}
     </View>
   );
 };
