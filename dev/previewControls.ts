@@ -34,8 +34,6 @@ export interface PreviewControls {
   seedDraft: (sample: DraftSample) => Promise<void>;
   listDirectory: (path: string) => Promise<string[]>;
   readFile: (path: string) => Promise<Uint8Array>;
-  /** Overwrites a file with `text`, which makes an image or a record unreadable. */
-  writeTextFile: (path: string, text: string) => Promise<void>;
   deleteFile: (path: string) => Promise<void>;
   flushStorage: () => Promise<void>;
 }
@@ -70,7 +68,6 @@ export const createPreviewControls = (
     seedDraft: (sample) => seedDraft(services, sample),
     listDirectory: files.listDirectory,
     readFile: files.readBytes,
-    writeTextFile: files.writeText,
     deleteFile: files.delete,
     flushStorage,
   };

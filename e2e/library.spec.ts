@@ -1,9 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { getButton } from './support/buttons';
+import { pressButton } from './support/buttons';
 import { captureDownloads } from './support/downloads';
 import { waitUntilSettled } from './support/settle';
+import { STRIPS_DIRECTORY } from './support/strips';
 import { expect, test } from './support/test';
 
 const getTiles = (page: Page): Locator => page.getByLabel(/, \d+ \w+ \d{4}/);
@@ -14,7 +15,7 @@ test('acceptance 6: an empty library shows "No strips yet"', async ({
 }) => {
   await app.launch();
 
-  await getButton(page, 'Library').click();
+  await pressButton(page, 'Library');
 
   await expect(
     page.getByRole('heading', { name: 'No strips yet' }),
@@ -28,19 +29,17 @@ test('acceptance 7: deleting all three strips empties the library and its storag
   await app.launch({ path: '/library', strips: 3 });
 
   await getTiles(page).first().click({ delay: 700 });
-  await getButton(page, 'Select all').click();
-  await getButton(page, 'Delete').click();
-  await getButton(
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Delete');
+  await pressButton(
     page.getByRole('dialog', { name: 'Delete 3 strips?' }),
     'Delete',
-  ).click();
+  );
 
   await expect(
     page.getByRole('heading', { name: 'No strips yet' }),
   ).toBeVisible();
-  expect(
-    await app.callControl('listDirectory', 'documents/libraries/1/strips'),
-  ).toEqual([]);
+  expect(await app.callControl('listDirectory', STRIPS_DIRECTORY)).toEqual([]);
   await app.navigate('/storage');
   await expect(page.getByText(/^0 KB/)).toBeVisible();
 });
@@ -59,7 +58,7 @@ test('acceptance 8: the favourites filter shows only the favourite strip', async
 
   await page.getByRole('button', { name: /^Polaroid/ }).click();
   await page.getByRole('switch', { name: 'Favourite' }).click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await page.getByRole('checkbox', { name: 'Favourites' }).click();
 
   await expect(getTiles(page)).toHaveCount(1);
@@ -75,6 +74,7 @@ test('a long press selects the strip without opening it', async ({
   await getTiles(page).click({ delay: 700 });
 
   await expect(getTiles(page)).toBeChecked();
+  await expect(page).toHaveURL('/library');
 });
 
 test('the grid mounts only the tiles near the screen among 5,000 strips', async ({
@@ -97,10 +97,10 @@ test('the grid mounts no more tiles while the print sheet covers it', async ({
   app,
 }) => {
   await app.launch({ path: '/library', strips: 300 });
-  await getButton(page, 'Select').click();
-  await getButton(page, 'Select all').click();
+  await pressButton(page, 'Select');
+  await pressButton(page, 'Select all');
 
-  await getButton(page, 'Print').click();
+  await pressButton(page, 'Print');
 
   await expect(page.getByText('Sheet 1 of 38')).toBeVisible();
   expect(
@@ -113,7 +113,7 @@ test('a full-height sheet moves to the top of the screen after a rotation', asyn
   app,
 }) => {
   await app.launch({ path: '/library', strips: 1 });
-  await getButton(page, 'Frame').click();
+  await pressButton(page, 'Frame');
   const title = page.getByRole('heading', { name: 'Frame' });
   await expect(title).toBeInViewport();
   await waitUntilSettled(page);
@@ -132,7 +132,7 @@ for (const [timezoneId, utcOffset] of [
   test.describe(`in ${timezoneId}`, () => {
     test.use({ timezoneId });
 
-    const toUtc = (localTime: string): string =>
+    const convertToUtc = (localTime: string): string =>
       new Date(`${localTime}${utcOffset}`).toISOString();
 
     test('23:59 and 00:01 fall under different headers although their UTC date is the same', async ({
@@ -140,7 +140,7 @@ for (const [timezoneId, utcOffset] of [
       app,
     }) => {
       const strips = ['2025-01-11T00:01', '2025-01-10T23:59'].map(
-        (localTime) => ({ createdAt: toUtc(localTime) }),
+        (localTime) => ({ createdAt: convertToUtc(localTime) }),
       );
 
       await app.launch({ path: '/library', strips });
@@ -157,14 +157,14 @@ for (const [timezoneId, utcOffset] of [
     }) => {
       const strip = {
         layoutId: 'strip4',
-        createdAt: toUtc('2025-01-10T16:12:04'),
+        createdAt: convertToUtc('2025-01-10T16:12:04'),
       } as const;
       await app.launch({ path: '/library', strips: [strip, strip] });
-      await getButton(page, 'Select').click();
-      await getButton(page, 'Select all').click();
+      await pressButton(page, 'Select');
+      await pressButton(page, 'Select all');
 
       const files = await captureDownloads(page, 2, () =>
-        getButton(page, 'Share').click(),
+        pressButton(page, 'Share'),
       );
 
       expect(files.map((file) => file.fileName)).toEqual([

@@ -34,5 +34,3 @@ export const pressVolumeKey = async (services) => {
   await act(async () => services.volume.sendKeyEvent());
   await advanceTime(700);
 };
-
-export { pressButton } from './controls';

@@ -57,9 +57,3 @@ export const readSavedStrip = async (services) => {
   );
   return { strip, image: await decodeImage(bytes) };
 };
-
-export {
-  pressButtonAndWait as pressAndWait,
-  pressControl,
-  waitForUiUpdate as waitForRendering,
-} from './controls';

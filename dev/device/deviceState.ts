@@ -1,8 +1,4 @@
-import type {
-  CameraCapabilities,
-  CameraPermission,
-  CameraStatus,
-} from '@/services/camera.service';
+import type { CameraPermission, CameraStatus } from '@/services/camera.service';
 import type { AppStatus } from '@/services/system.service';
 
 /** The `sessionStorage` key that keeps the state across a reload. */
@@ -30,22 +26,14 @@ export interface Fault {
 /** The conditions of the simulated phone. The stand-in services read them. */
 export interface DeviceState {
   cameraPermission: CameraPermission['status'];
-  /** The user's answer to the system prompt, when the permission is `requestable`. */
-  cameraPromptAnswer: 'granted' | 'denied';
   cameraStatus: CameraStatus['type'];
-  /** Overrides of a typical phone's capabilities. */
-  cameraCapabilities: Partial<CameraCapabilities>;
   /** `webcam` falls back to the illustrated scene when the browser provides no webcam. */
   cameraSource: 'webcam' | 'scene';
-  /** The delay from a capture request to its shutter event. */
-  captureLatencyMs: number;
   /** The scene's current pose. Each capture increments it. */
   poseIndex: number;
   isGalleryAllowed: boolean;
   freeByteCount: number | null;
   appStatus: AppStatus;
-  /** Null follows the browser. */
-  locales: [string, ...string[]] | null;
   /** From 0 to 1. */
   volume: number;
   faults: Fault[];
@@ -53,16 +41,12 @@ export interface DeviceState {
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
   cameraPermission: 'granted',
-  cameraPromptAnswer: 'granted',
   cameraStatus: 'running',
-  cameraCapabilities: {},
   cameraSource: 'webcam',
-  captureLatencyMs: 0,
   poseIndex: 0,
   isGalleryAllowed: true,
   freeByteCount: 32e9,
   appStatus: 'active',
-  locales: null,
   volume: 0.5,
   faults: [],
 };

@@ -12,10 +12,8 @@ export type StripSample = DesignSample &
 
 /** Omitted design fields take the defaults of a new strip. */
 export interface DraftSample extends DesignSample {
+  /** At `shooting`, half of the shots are taken. */
   stage: Draft['stage'];
-  captureMode?: Draft['captureMode'];
   /** With extra shots, no cell is picked before the `editing` stage. */
   extraShotCount?: number;
-  /** Defaults to every shot, or to half of them at the `shooting` stage. */
-  takenShotCount?: number;
 }

@@ -15,8 +15,7 @@ export const seedDraft = async (
   services: Services,
   sample: DraftSample,
 ): Promise<void> => {
-  const { stage, captureMode, extraShotCount, takenShotCount, ...design } =
-    sample;
+  const { stage, extraShotCount, ...design } = sample;
   const layoutId = design.layoutId ?? 'strip4';
   const cutCount = getCutCount(layoutId);
   const shotCount = cutCount + (extraShotCount ?? 0);
@@ -28,8 +27,7 @@ export const seedDraft = async (
   });
 
   const photoCount =
-    takenShotCount ??
-    (stage === 'shooting' ? Math.floor(shotCount / 2) : shotCount);
+    stage === 'shooting' ? Math.floor(shotCount / 2) : shotCount;
   const shots = await Promise.all(
     draft.shots.map(async (_, index) => {
       if (index >= photoCount) return null;
@@ -51,7 +49,6 @@ export const seedDraft = async (
   await startDraft(services, {
     ...draft,
     stage,
-    captureMode: captureMode ?? draft.captureMode,
     shots,
     cells: stage === 'editing' ? pickedCells : draft.cells,
     design: {

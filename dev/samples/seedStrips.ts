@@ -5,6 +5,7 @@ import {
   getStripLocation,
 } from '@/actions/storage/locations';
 import { writeRecord } from '@/actions/storage/records';
+import { sumBy } from '@/helpers/sumBy';
 import { addStripToStats } from '@/models/stats';
 import type { Strip } from '@/models/strip';
 import type { Services } from '@/services/services';
@@ -93,7 +94,7 @@ export const seedStrips = async (
     ),
   );
 
-  const cutCount = strips.reduce((count, { cuts }) => count + cuts.length, 0);
+  const cutCount = sumBy(strips, ({ cuts }) => cuts.length);
   await updateStats(services, (stats) => ({
     ...strips.reduce(addStripToStats, stats),
     cutsTaken: stats.cutsTaken + cutCount,

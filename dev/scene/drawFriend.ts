@@ -24,7 +24,7 @@ export interface FriendPose extends Expression {
   y: number;
   /** Of the head, clockwise in degrees. */
   tilt: number;
-  /** Shifts the features sideways, which turns the face. */
+  /** Shifts the features horizontally, which turns the face. */
   turn?: number;
   /** Markup that moves with the head. */
   accessory?: string;

@@ -11,7 +11,7 @@ export const createSystemService = (): SystemService => {
   });
   return {
     appVersion: packageJson.version,
-    getLocales: () => useDeviceStore.getState().locales ?? [navigator.language],
+    getLocales: () => [navigator.language],
     openAppSettings: () => {
       recordEvent('openAppSettings');
       return Promise.resolve();

@@ -1,3 +1,4 @@
+import { getParentPath } from '@/helpers/getParentPath';
 import { runBestEffort } from '@/helpers/runBestEffort';
 import type { Services } from '@/services/services';
 
@@ -6,6 +7,5 @@ export const deleteTemporaryFile = async (
   { files }: Services,
   temporaryPath: string,
 ): Promise<void> => {
-  const directoryPath = temporaryPath.slice(0, temporaryPath.lastIndexOf('/'));
-  await runBestEffort(() => files.delete(directoryPath));
+  await runBestEffort(() => files.delete(getParentPath(temporaryPath)));
 };

@@ -43,7 +43,7 @@ it('joins pasted lines into one', () => {
 });
 
 it('leaves markup and placeholders as typed', () => {
-  const text = '<b>{{name}}</b> $t(common.on) &amp;';
+  const text = '<b>{{name}}</b> $t(common.off) &amp;';
 
   expect(getCaptionText(createTextCaption(text))).toBe(text);
 });

@@ -7,6 +7,7 @@ import {
 
 import { runWithDisposal, type Track } from '@/helpers/disposal';
 import type { Rect } from '@/helpers/rect';
+import { sumBy } from '@/helpers/sumBy';
 import { getCaptionText } from '@/models/caption';
 import type { Design } from '@/models/design';
 import { resolveFrame } from '@/models/frame';
@@ -97,10 +98,9 @@ export const drawCaption = (canvas: SkCanvas, options: CaptionOptions): void =>
       centerY / geometry.height,
     );
     const paragraphs = createParagraphs(track, options, textRect, textColor);
-    const totalHeight = paragraphs.reduce(
-      (sum, paragraph) => sum + paragraph.getHeight() + WATERMARK_GAP,
-      -WATERMARK_GAP,
-    );
+    const totalHeight =
+      sumBy(paragraphs, (paragraph) => paragraph.getHeight()) +
+      (paragraphs.length - 1) * WATERMARK_GAP;
 
     let y = centerY - totalHeight / 2;
     for (const paragraph of paragraphs) {

@@ -69,7 +69,7 @@ it.each(FILTER_IDS)(
   },
 );
 
-it.each(FILTER_IDS)('%s does not blow out the lightest skin', (filterId) => {
+it.each(FILTER_IDS)('%s does not clip the lightest skin', (filterId) => {
   const { r, g, b } = filterColor(SKIN_TONES[0], filterId);
 
   expect(Math.max(r, g, b)).toBeLessThan(255);
@@ -90,7 +90,7 @@ it('mono removes all colour', () => {
   expect([g, b]).toEqual([r, r]);
 });
 
-it('gives no two filters the same look', () => {
+it('gives a visibly different result for each filter', () => {
   const swatches = drawSwatches([
     ...SKIN_TONES,
     '#3a7d44',

@@ -1,3 +1,4 @@
+import { buildSticker } from '@test/buildSticker';
 import { CUT_COLORS, decodeImage } from '@test/images';
 import { expectColor, findInkBounds } from '@test/pixels';
 import { createScene, exportAndDecode } from '@test/stripScene';
@@ -66,14 +67,7 @@ describe('frames', () => {
 });
 
 describe('stickers', () => {
-  const STICKER = {
-    setId: 'hearts',
-    glyphId: 'redHeart',
-    x: 0.25,
-    y: 0.95,
-    scale: 1,
-    rotation: 0,
-  };
+  const STICKER = buildSticker({ x: 0.25, y: 0.95 });
   const EMPTY_CAPTION = { mode: 'text', text: '' };
   const BOTTOM_AREA = { x: 0, y: 1620, width: 600, height: 180 };
 

@@ -1,5 +1,6 @@
-import { Skia } from '@shopify/react-native-skia';
+import { buildSticker } from '@test/buildSticker';
 import { CUT_COLORS, decodeImage, drawJpeg } from '@test/images';
+import { limitSurfaceHeight } from '@test/limitSurfaceHeight';
 import { computePsnr, expectColor, findInkBounds } from '@test/pixels';
 import {
   createScene,
@@ -12,24 +13,7 @@ import sharp from 'sharp';
 
 import { UnreadableCutError } from './loadCellImage';
 
-const STICKER = {
-  setId: 'hearts',
-  glyphId: 'redHeart',
-  x: 0.7,
-  y: 0.3,
-  scale: 2,
-  rotation: 20,
-};
-
-/** Imitates a phone that cannot allocate a surface of more than `maxHeight` rows. */
-const limitSurfaceHeight = (maxHeight) => {
-  const makeSurface = Skia.Surface.Make.bind(Skia.Surface);
-  jest
-    .spyOn(Skia.Surface, 'Make')
-    .mockImplementation((width, height) =>
-      height > maxHeight ? null : makeSurface(width, height),
-    );
-};
+const STICKER = buildSticker({ x: 0.7, y: 0.3, scale: 2, rotation: 20 });
 
 /** The luminance table is the first in a JPEG, and depends only on the quality. */
 const readQuantizationTable = (jpeg) => {

@@ -1,8 +1,5 @@
-import {
-  openCamera,
-  pressButton,
-  pressVolumeKey,
-} from '@test/cameraScreenSupport';
+import { openCamera, pressVolumeKey } from '@test/cameraScreenSupport';
+import { pressButton } from '@test/controls';
 import { advanceTime, reportLayout } from '@test/renderApp';
 import {
   getPhase,

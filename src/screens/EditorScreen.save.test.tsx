@@ -12,6 +12,7 @@ import {
   openEditor,
   readSavedStrip,
 } from '@test/editorScreenSupport';
+import { limitSurfaceHeight } from '@test/limitSurfaceHeight';
 import { expectColor, findInkBounds } from '@test/pixels';
 import { renderApp } from '@test/renderApp';
 import { seedStrip } from '@test/seedStrips';
@@ -109,12 +110,7 @@ describe('saving a new strip', () => {
     const services = await openEditor({
       exportOptions: { format: 'jpg', scale: 2 },
     });
-    const makeSurface = Skia.Surface.Make.bind(Skia.Surface);
-    jest
-      .spyOn(Skia.Surface, 'Make')
-      .mockImplementation((width, height) =>
-        height > 1800 ? null : makeSurface(width, height),
-      );
+    limitSurfaceHeight(1800);
 
     await pressButtonAndWait('Save');
 

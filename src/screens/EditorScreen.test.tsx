@@ -1,11 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
+import { pressButton, pressControl, waitForUiUpdate } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
-import {
-  getDraft,
-  openEditor,
-  pressControl,
-  waitForRendering,
-} from '@test/editorScreenSupport';
+import { getDraft, openEditor } from '@test/editorScreenSupport';
 import { adjustSlider, advanceTime, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
@@ -26,7 +22,7 @@ const dragSlider = async (name, values) => {
 
 const releaseSlider = async (name, value) => {
   fireEvent(getNativeSlider(name), 'slidingComplete', value);
-  await waitForRendering();
+  await waitForUiUpdate();
 };
 
 const openCaptionField = async () => {
@@ -38,7 +34,7 @@ const openCaptionField = async () => {
 
 const typeTexts = async (field, texts) => {
   for (const text of texts) fireEvent.changeText(field, text);
-  await waitForRendering();
+  await waitForUiUpdate();
 };
 
 afterEach(() => jest.restoreAllMocks());
@@ -47,7 +43,7 @@ describe('with a missing or damaged draft', () => {
   it('offers a way to the Camera', async () => {
     await renderApp(createTestServices(), '/editor');
 
-    await pressControl('button', 'Open the camera');
+    await pressButton('Open the camera');
 
     expect(screen).toHavePathname('/');
   });
@@ -65,7 +61,7 @@ describe('with a missing or damaged draft', () => {
     await pressControl('radio', 'Cuts');
 
     await pressControl('radio', '4-cut 2×2');
-    await waitForRendering();
+    await waitForUiUpdate();
 
     expect(screen.getByText('A cut couldn’t be opened')).toBeOnTheScreen();
   });
@@ -90,7 +86,7 @@ describe('a slider drag', () => {
     await dragSlider('Gap', [30, 40, 50]);
     await releaseSlider('Gap', 50);
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(getDraft().design.gap).toBe(20);
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
@@ -112,7 +108,7 @@ describe('a slider drag', () => {
 
   it('of Zoom decodes only the adjusted cut, at the release', async () => {
     await openEditor();
-    await pressControl('button', 'Adjust cut 2');
+    await pressButton('Adjust cut 2');
     const decodeImage = jest.spyOn(Skia.Image, 'MakeImageFromEncoded');
 
     await dragSlider('Zoom', [1.5, 2, 2.5]);
@@ -195,7 +191,7 @@ describe('the caption field', () => {
     fireEvent(field, 'blur');
     await typeTexts(field, ['hi ', 'hi a', 'hi all']);
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(field).toHaveDisplayValue('hi');
   });
@@ -222,10 +218,10 @@ describe('the caption field', () => {
 describe('adjusting a cut without gestures', () => {
   it('zooms and moves only that cut', async () => {
     await openEditor();
-    await pressControl('button', 'Adjust cut 2');
+    await pressButton('Adjust cut 2');
 
     adjustSlider('Zoom', 'increment');
-    await pressControl('button', 'Move left');
+    await pressButton('Move left');
 
     const [firstCrop, secondCrop] = getDraft().cells.map(({ crop }) => crop);
     expect(firstCrop).toEqual({ zoom: 1, centerX: 0.5, centerY: 0.5 });
@@ -235,9 +231,9 @@ describe('adjusting a cut without gestures', () => {
 
   it('swaps two cuts', async () => {
     await openEditor();
-    await pressControl('button', 'Adjust cut 1');
+    await pressButton('Adjust cut 1');
 
-    await pressControl('button', 'Swap with cut 3');
+    await pressButton('Swap with cut 3');
 
     expect(getDraft().cells.map(({ shotIndex }) => shotIndex)).toEqual([
       2, 1, 0, 3,

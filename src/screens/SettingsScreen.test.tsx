@@ -1,7 +1,8 @@
+import { pressControl } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
 import { adjustSlider, advanceTime, renderApp } from '@test/renderApp';
 import { resetStores } from '@test/zustandMock';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { useSettingsStore } from '@/stores/settings.store';
 
@@ -17,8 +18,7 @@ describe('SettingsScreen', () => {
     async (role, name, expectedSettings) => {
       await renderApp(createTestServices(), '/settings');
 
-      fireEvent.press(screen.getByRole(role, { name }));
-      await advanceTime(0);
+      await pressControl(role, name);
 
       expect(useSettingsStore.getState()).toMatchObject(expectedSettings);
     },
@@ -38,8 +38,7 @@ describe('SettingsScreen', () => {
   it('keeps a setting after a restart', async () => {
     const services = createTestServices();
     const view = await renderApp(services, '/settings');
-    fireEvent.press(screen.getByRole('switch', { name: 'Sounds' }));
-    await advanceTime(0);
+    await pressControl('switch', 'Sounds');
 
     view.unmount();
     resetStores();

@@ -1,4 +1,4 @@
-import { navigateTo, pressButtonAndWait } from '@test/controls';
+import { navigateTo, pressButton, pressButtonAndWait } from '@test/controls';
 import { advanceTime } from '@test/renderApp';
 import { failWrites, openViewer } from '@test/viewerScreenSupport';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -15,10 +15,7 @@ const typeNote = async (text) => {
 
 describe('the note', () => {
   test.each([
-    [
-      'Done is pressed',
-      () => fireEvent.press(screen.getByRole('button', { name: 'Done' })),
-    ],
+    ['Done is pressed', () => pressButton('Done')],
     ['the user goes back', () => act(() => router.back())],
     [
       'the app is backgrounded',

@@ -3,11 +3,11 @@ import {
   type ReactElement,
   useEffect,
   useEffectEvent,
+  useMemo,
   useRef,
   useState,
 } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/hooks/useServices';
 import type {
@@ -25,7 +25,7 @@ import { useWebcam } from './useWebcam';
 const TORCH_BRIGHTNESS = 1.1;
 
 /** A typical phone: only the back camera has a flash. */
-const getDefaultCapabilities = (
+const getCapabilities = (
   facing: CameraCapabilities['facing'],
 ): CameraCapabilities => ({
   facing,
@@ -60,12 +60,7 @@ export const StandInCameraPreview = ({
 }: CameraPreviewProps): ReactElement => {
   const { files } = useServices();
   const { cameraStatus, cameraSource, poseIndex } = useDeviceStore();
-  const capabilities = useDeviceStore(
-    useShallow(({ cameraCapabilities }) => ({
-      ...getDefaultCapabilities(cameraCapabilities.facing ?? facing),
-      ...cameraCapabilities,
-    })),
-  );
+  const capabilities = useMemo(() => getCapabilities(facing), [facing]);
 
   const deviceStatus = isActive ? cameraStatus : 'starting';
   const webcam = useWebcam(
@@ -79,13 +74,13 @@ export const StandInCameraPreview = ({
   const { width, height } = useWindowDimensions();
   const scene = {
     poseIndex,
-    backdropIndex: capabilities.facing === 'front' ? 0 : 1,
+    backdropIndex: facing === 'front' ? 0 : 1,
     orientation: width > height ? 'landscape' : 'portrait',
   } as const;
   const view: CameraView = {
     sensorSize: SCENE_SIZES[scene.orientation],
     zoom,
-    isMirrored: mirrorFront && capabilities.facing === 'front',
+    isMirrored: mirrorFront && facing === 'front',
     brightness: 2 ** (exposure * 0.7) * (isTorchOn ? TORCH_BRIGHTNESS : 1),
   };
 

@@ -18,10 +18,6 @@ export const createCameraController = (
   capturePhoto: async ({ outputPath, maxEdgePx, onShutter }) => {
     recordEvent('captureRequest', outputPath);
     await applyFault('capture', [outputPath]);
-    const { captureLatencyMs } = useDeviceStore.getState();
-    if (captureLatencyMs > 0) {
-      await new Promise((resolve) => setTimeout(resolve, captureLatencyMs));
-    }
     const pendingPhoto = takePhoto(maxEdgePx);
     useDeviceStore.setState(({ poseIndex }) => ({ poseIndex: poseIndex + 1 }));
     recordEvent('shutter', outputPath);

@@ -4,9 +4,9 @@ import { useDeviceStore } from '../../device/device.store';
 import { StandInCameraPreview } from './StandInCameraPreview';
 
 const requestPermission = (): Promise<void> => {
-  const { cameraPermission, cameraPromptAnswer } = useDeviceStore.getState();
+  const { cameraPermission } = useDeviceStore.getState();
   if (cameraPermission === 'requestable') {
-    useDeviceStore.setState({ cameraPermission: cameraPromptAnswer });
+    useDeviceStore.setState({ cameraPermission: 'granted' });
   }
   return Promise.resolve();
 };

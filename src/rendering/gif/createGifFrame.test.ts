@@ -7,7 +7,7 @@ const drawColors = (getColor) =>
     getColor(index % SIZE.width, Math.floor(index / SIZE.width)),
   );
 
-const quantize = (colors) =>
+const quantizeColors = (colors) =>
   createGifFrame(
     new Uint8Array(colors.flatMap((color) => [...color, 255])),
     SIZE,
@@ -27,7 +27,9 @@ const measureLargestError = (colors, { palette, indices }) =>
 
 describe('createGifFrame', () => {
   it('gives a flat picture one exact colour', () => {
-    expect(quantize(drawColors(() => [0, 0, 0])).palette).toEqual([[0, 0, 0]]);
+    expect(quantizeColors(drawColors(() => [0, 0, 0])).palette).toEqual([
+      [0, 0, 0],
+    ]);
   });
 
   it('keeps a few distinct colours exactly', () => {
@@ -35,15 +37,15 @@ describe('createGifFrame', () => {
       x < 100 ? [255, 255, 255] : [200, 40, 60],
     );
 
-    expect(measureLargestError(colors, quantize(colors))).toBe(0);
+    expect(measureLargestError(colors, quantizeColors(colors))).toBe(0);
   });
 
   it('keeps a grey ramp within one level, so that a mono filter shows no bands', () => {
     const colors = drawColors((x) => [x, x, x]);
 
-    expect(measureLargestError(colors, quantize(colors))).toBeLessThanOrEqual(
-      1,
-    );
+    expect(
+      measureLargestError(colors, quantizeColors(colors)),
+    ).toBeLessThanOrEqual(1);
   });
 
   it('keeps the shading of skin within six levels', () => {
@@ -53,14 +55,14 @@ describe('createGifFrame', () => {
       70 + y,
     ]);
 
-    expect(measureLargestError(colors, quantize(colors))).toBeLessThanOrEqual(
-      6,
-    );
+    expect(
+      measureLargestError(colors, quantizeColors(colors)),
+    ).toBeLessThanOrEqual(6);
   });
 
   it('limits a picture of many colours to 256', () => {
     expect(
-      quantize(drawColors((x, y) => [x, y * 4, (x * y) % 256])).palette,
+      quantizeColors(drawColors((x, y) => [x, y * 4, (x * y) % 256])).palette,
     ).toHaveLength(256);
   });
 });

@@ -7,8 +7,10 @@ import {
   zip,
 } from 'react-native-zip-archive';
 
+import { getParentPath } from '@/helpers/getParentPath';
+
 import type { ArchiveService, ArchiveTaskOptions } from '../archive.service';
-import { getAbsolutePath, getParentPath } from './filePaths';
+import { getAbsolutePath } from './filePaths';
 import { fileService } from './fileService';
 
 const throwIfAborted = (signal?: AbortSignal): void => {

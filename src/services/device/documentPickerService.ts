@@ -6,8 +6,10 @@ import { File } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
+import { getParentPath } from '@/helpers/getParentPath';
+
 import type { DocumentPickerService } from '../documentPicker.service';
-import { getFileUri, getParentPath } from './filePaths';
+import { getFileUri } from './filePaths';
 import { fileService } from './fileService';
 
 /** Providers label zips differently, and a renamed backup has the generic type. */

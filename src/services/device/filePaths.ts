@@ -18,6 +18,3 @@ export const getFileUri = (path: string): string => {
 /** Converts a `FileService` path to an absolute one, for libraries that do not decode URIs. */
 export const getAbsolutePath = (path: string): string =>
   decodeURIComponent(getFileUri(path).replace('file://', ''));
-
-export const getParentPath = (path: string): string =>
-  path.slice(0, path.lastIndexOf('/'));

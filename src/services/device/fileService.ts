@@ -3,8 +3,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 // On Android it also reports an unreadable directory as empty.
 import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
+import { getParentPath } from '@/helpers/getParentPath';
+
 import type { FileService } from '../file.service';
-import { getFileUri, getParentPath } from './filePaths';
+import { getFileUri } from './filePaths';
 
 const getFile = (path: string): File => new File(getFileUri(path));
 

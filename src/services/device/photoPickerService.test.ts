@@ -119,13 +119,20 @@ it('turns transparent pixels white', async () => {
   expect(channels.map(({ min }) => min)).toEqual([255, 255, 255]);
 });
 
-it('leaves no temporary file and no native image', async () => {
+it('leaves no copy of the original', async () => {
   const photo = await pickPhoto(await drawImage('red').jpeg().toBuffer());
 
   await photo.saveAsJpeg(OUTPUT);
 
   expect(await fileService.listDirectory('cache')).toEqual([]);
   expect(ExpoImage.clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+it('releases every native image', async () => {
+  const photo = await pickPhoto(await drawImage('red').jpeg().toBuffer());
+
+  await photo.saveAsJpeg(OUTPUT);
+
   expect(liveImages.size).toBe(0);
   expect(release).toHaveBeenCalledTimes(3);
 });
