@@ -3,9 +3,9 @@ import sharp from 'sharp';
 
 import { pressButton } from './support/buttons';
 import { captureDownloads } from './support/downloads';
-import { waitUntilSettled } from './support/settle';
 import { STRIPS_DIRECTORY } from './support/strips';
 import { expect, test } from './support/test';
+import { waitUntilDomIdle } from './support/waitUntilDomIdle';
 
 const getTiles = (page: Page): Locator => page.getByLabel(/, \d+ \w+ \d{4}/);
 
@@ -116,7 +116,7 @@ test('a full-height sheet moves to the top of the screen after a rotation', asyn
   await pressButton(page, 'Frame');
   const title = page.getByRole('heading', { name: 'Frame' });
   await expect(title).toBeInViewport();
-  await waitUntilSettled(page);
+  await waitUntilDomIdle(page);
 
   await page.setViewportSize({ width: 844, height: 390 });
 

@@ -2,9 +2,9 @@ import sharp from 'sharp';
 
 import { pressButton } from './support/buttons';
 import { captureDownload, captureDownloads } from './support/downloads';
-import { waitUntilSettled } from './support/settle';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
+import { waitUntilDomIdle } from './support/waitUntilDomIdle';
 
 const THREE_STRIPS_PATH = '/print?ids=sample-1,sample-2,sample-3';
 
@@ -63,7 +63,7 @@ test('a rotation keeps the current sheet', async ({ page, app }) => {
   await page.getByRole('button', { name: t('print.next') }).click();
 
   await page.setViewportSize({ width: 844, height: 390 });
-  await waitUntilSettled(page);
+  await waitUntilDomIdle(page);
 
   await expect(
     page.getByRole('img', { name: t('print.preview', { position: 2 }) }),

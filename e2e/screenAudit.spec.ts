@@ -3,8 +3,8 @@ import { LANGUAGE_CODES } from '@/models/language';
 import { findAxeViolations } from './support/findAxeViolations';
 import { findTextOverflows, scaleText } from './support/findTextOverflows';
 import { loadScenarios, openScenario, SMALL_PHONE } from './support/scenario';
-import { waitUntilSettled } from './support/settle';
 import { expect, test } from './support/test';
+import { waitUntilDomIdle } from './support/waitUntilDomIdle';
 
 const LARGE_TEXT_SCALE = 1.3;
 
@@ -17,7 +17,7 @@ for (const scenario of loadScenarios()) {
     app,
   }) => {
     const findOverflows = async () => {
-      await waitUntilSettled(page, 3);
+      await waitUntilDomIdle(page, 3);
       const overflows = await findTextOverflows(page);
       return overflows.filter((text) => !scenario.truncatedText?.test(text));
     };
@@ -31,7 +31,7 @@ for (const scenario of loadScenarios()) {
     }
 
     await app.callControl('setLanguage', 'en');
-    await waitUntilSettled(page, 3);
+    await waitUntilDomIdle(page, 3);
     await scaleText(page, LARGE_TEXT_SCALE);
     expect.soft(await findOverflows(), 'text at 130%').toEqual([]);
   });

@@ -1,8 +1,8 @@
 import type { LanguageCode } from '@/models/language';
 
 import { loadScenarios, openScenario, SMALL_PHONE } from './support/scenario';
-import { waitUntilSettled } from './support/settle';
 import { test } from './support/test';
+import { waitUntilDomIdle } from './support/waitUntilDomIdle';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
 
@@ -29,7 +29,7 @@ for (const scenario of loadScenarios()) {
     for (const [variantName, { language, ...size }] of selectedVariants) {
       await page.setViewportSize(size);
       if (language) await app.callControl('setLanguage', language);
-      await waitUntilSettled(page);
+      await waitUntilDomIdle(page);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${scenario.name}.${variantName}.png`,
       });

@@ -3,7 +3,7 @@ import type { Design } from '@/models/design';
 import type { Draft } from '@/models/draft';
 import type { Strip } from '@/models/strip';
 
-export interface DesignSample extends Partial<Omit<Design, 'caption'>> {
+interface DesignSample extends Partial<Omit<Design, 'caption'>> {
   caption?: Partial<Caption>;
 }
 

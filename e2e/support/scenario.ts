@@ -5,7 +5,8 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import type { AppDriver, LaunchOptions } from './AppDriver';
-import { installTimerFreeze, waitUntilSettled } from './settle';
+import { installTimerFreeze } from './installTimerFreeze';
+import { waitUntilDomIdle } from './waitUntilDomIdle';
 
 /** One state of one screen. Each file in `e2e/screens` exports a list of them as `scenarios`. */
 export interface Scenario extends LaunchOptions {
@@ -37,5 +38,5 @@ export const openScenario = async (
   await fixtures.app.launch(scenario);
   await scenario.prepare?.(fixtures);
   await freezeTimers();
-  await waitUntilSettled(fixtures.page);
+  await waitUntilDomIdle(fixtures.page);
 };

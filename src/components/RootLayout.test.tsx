@@ -1,13 +1,9 @@
+import { pressButton } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
-import { advanceTime, renderApp } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
-
-const openLanguageSheet = async () => {
-  fireEvent.press(screen.getByRole('button', { name: /Language/ }));
-  await advanceTime(0);
-};
 
 test('the back swipe starts only at the edge of the screen', async () => {
   await renderApp(createTestServices(), '/settings');
@@ -21,7 +17,7 @@ test('opening a sheet dismisses the keyboard', async () => {
   await renderApp(createTestServices(), '/settings');
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-  await openLanguageSheet();
+  await pressButton(/Language/);
 
   expect(dismissKeyboard).toHaveBeenCalled();
 });
@@ -29,7 +25,7 @@ test('opening a sheet dismisses the keyboard', async () => {
 test('an open sheet is modal for VoiceOver', async () => {
   await renderApp(createTestServices(), '/settings');
 
-  await openLanguageSheet();
+  await pressButton(/Language/);
 
   const { props } = screen.UNSAFE_getByProps({ role: 'dialog' });
   expect(props.accessibilityViewIsModal).toBe(true);

@@ -1,6 +1,7 @@
+import { pressButtonAndWait } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
-import { advanceTime, renderApp } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
 
 /** Launches the app with a service that throws while the root layout renders. */
 const renderCrashedApp = async () => {
@@ -27,8 +28,7 @@ describe('CrashScreen', () => {
     const { getLocales } = await renderCrashedApp();
     getLocales.mockImplementation(() => ['en-GB']);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-    await advanceTime(200);
+    await pressButtonAndWait('Retry');
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });

@@ -1,55 +1,22 @@
 import '@test/device/mockFileSystem';
 
-import { flushPromises, setPlatform } from '@test/device/platform';
 import {
-  Camera,
-  createDevice,
-  nativeMethods,
-  photoOutput,
-  VisionCamera,
-} from '@test/device/visionCameraMock';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+  createPreview,
+  emitEvent,
+  getCamera,
+  getStatus,
+  onStatusChange,
+  renderPreview,
+  startPreview,
+} from '@test/device/cameraPreviewSupport';
+import { setPlatform } from '@test/device/platform';
+import { nativeMethods, VisionCamera } from '@test/device/visionCameraMock';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-
-import { CameraPreview } from './CameraPreview';
 
 jest.mock('react-native-vision-camera', () =>
   require('@test/device/visionCameraMock'),
 );
-
-const onStatusChange = jest.fn();
-
-const createPreview = (props = {}) => (
-  <CameraPreview
-    isActive
-    facing="front"
-    mirrorFront
-    zoom={1}
-    exposure={0}
-    isTorchOn={false}
-    onStatusChange={onStatusChange}
-    {...props}
-  />
-);
-
-const getCamera = () => screen.UNSAFE_getByType(Camera);
-const emitEvent = (name) => act(() => getCamera().props[name]());
-const getStatus = () => onStatusChange.mock.lastCall[0];
-
-const renderPreview = async (props = {}, positions = ['front', 'back']) => {
-  VisionCamera.createDeviceFactory.mockResolvedValue({
-    getDefaultCamera: (position) =>
-      positions.includes(position) ? createDevice(position) : undefined,
-  });
-  render(createPreview(props));
-  await act(flushPromises);
-};
-
-const startPreview = async (...args) => {
-  await renderPreview(...args);
-  emitEvent('onStarted');
-  return getStatus().controller;
-};
 
 const rotateWindow = () => {
   const { width, height, ...metrics } = Dimensions.get('window');
@@ -207,56 +174,5 @@ describe('mirror', () => {
     await renderPreview({ mirrorFront: false });
 
     expect(screen.root).toHaveStyle({ transform: [{ scaleX: -1 }] });
-  });
-});
-
-describe('controls', () => {
-  it('wait until the session runs', async () => {
-    await renderPreview({ zoom: 2 });
-
-    expect(nativeMethods.setZoom).not.toHaveBeenCalled();
-  });
-
-  it("stay inside the camera's ranges", async () => {
-    await startPreview({ zoom: 5, exposure: -1 });
-
-    expect(nativeMethods.setZoom).toHaveBeenCalledWith(4);
-    expect(nativeMethods.setExposureBias).toHaveBeenCalledWith(-2);
-  });
-
-  it('are applied again after a restart', async () => {
-    await startPreview({ facing: 'back', isTorchOn: true });
-
-    emitEvent('onStopped');
-    emitEvent('onStarted');
-
-    expect(nativeMethods.setTorchMode.mock.calls.flat()).toEqual(['on', 'on']);
-  });
-
-  it('leave out a torch and a flash that the camera lacks', async () => {
-    const controller = await startPreview({ isTorchOn: true });
-
-    controller.capturePhoto({ flash: 'on' });
-
-    expect(nativeMethods.setTorchMode).not.toHaveBeenCalled();
-    expect(photoOutput.capturePhoto.mock.lastCall[0].flashMode).toBe('off');
-  });
-
-  it('do not fail the camera when they are rejected', async () => {
-    nativeMethods.setZoom.mockRejectedValueOnce(new Error('Cancelled'));
-
-    await startPreview();
-    await act(flushPromises);
-
-    expect(getStatus().type).toBe('running');
-  });
-
-  it('resolve a focus request that the camera rejects', async () => {
-    const controller = await startPreview();
-    nativeMethods.focusTo.mockRejectedValueOnce(new Error('Cancelled'));
-
-    await expect(
-      controller.setFocusPoint({ x: 0, y: 0 }),
-    ).resolves.toBeUndefined();
   });
 });
