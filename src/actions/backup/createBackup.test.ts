@@ -35,6 +35,16 @@ describe('createBackup', () => {
     ]);
   });
 
+  it('rejects a zip that lacks a file of a strip', async () => {
+    const services = createTestServices();
+    await seedStrip(services, { id: 'a', layoutId: 'square' });
+    const { listEntries } = services.archive;
+    services.archive.listEntries = async (zipPath) =>
+      (await listEntries(zipPath)).filter(({ path }) => path !== 'a/cut-1.jpg');
+
+    await expect(createBackup(services)).rejects.toThrow('a/cut-1.jpg');
+  });
+
   it('lists the strips, settings and stats in a version 1 manifest', async () => {
     const services = createTestServices();
     await seedStrip(services, { id: 'a' });

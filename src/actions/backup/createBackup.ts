@@ -19,6 +19,7 @@ import {
   getStripDirectory,
   getStripLocation,
   getStripsDirectory,
+  STRIP_RECORD_FILE_NAME,
 } from '../storage/locations';
 import { hasAllImages } from '../storage/stripFiles';
 import { readLibraryContents } from '../storage/stripRecords';
@@ -85,6 +86,26 @@ const estimateZipByteCount = (strips: readonly Strip[]): number =>
   strips.length * STRIP_OVERHEAD_BYTE_COUNT +
   sumBy(strips.flatMap(getStripImageFiles), (image) => image.bytes);
 
+/** A backup is often read only after the old phone is gone, so its entries are checked now. */
+const assertZipComplete = async (
+  { archive }: Services,
+  zipPath: string,
+  strips: readonly Strip[],
+): Promise<void> => {
+  const entries = await archive.listEntries(zipPath);
+  const entryPaths = new Set(entries.map(({ path }) => path));
+  const stripPaths = strips.flatMap((strip) =>
+    [
+      STRIP_RECORD_FILE_NAME,
+      ...getStripImageFiles(strip).map(({ filePath }) => filePath),
+    ].map((name) => `${strip.id}/${name}`),
+  );
+  const missingPath = [MANIFEST_FILE_NAME, ...stripPaths].find(
+    (path) => !entryPaths.has(path),
+  );
+  if (missingPath) throw new Error(`${zipPath} has no entry ${missingPath}`);
+};
+
 const writeBackup = async (
   services: Services,
   libraryId: number,
@@ -124,6 +145,7 @@ const writeBackup = async (
     zipPath,
     createStepControls(controls, 0.2, 1),
   );
+  await assertZipComplete(services, zipPath, strips);
   reportProgress(controls, 1);
 
   const byteCount = await files.getByteCount(zipPath);

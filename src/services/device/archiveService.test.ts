@@ -24,13 +24,13 @@ const SOURCES = {
   directoryPath: 'documents/strips',
 };
 
-it('zips the directory and then the file, uncompressed, by absolute path', async () => {
+it('zips the file and then the directory, uncompressed, by absolute path', async () => {
   await archiveService.createZip(SOURCES, 'cache/out/backup.zip', {});
 
   expect(mockNativeZip.zipFiles).toHaveBeenCalledWith(
     [
-      `${containerPath}/Documents/strips`,
       `${containerPath}/Caches/manifest.json`,
+      `${containerPath}/Documents/strips`,
     ],
     `${containerPath}/Caches/out/backup.zip`,
     0,
@@ -78,6 +78,19 @@ it('reports progress only when it rises by a percent', async () => {
   });
 
   await archiveService.extractZip('cache/a.zip', 'cache/out', { onProgress });
+
+  expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5]);
+});
+
+it('ignores the 100% that Android reports after the first file', async () => {
+  const onProgress = jest.fn();
+  mockNativeZip.zipFiles.mockImplementationOnce(() => {
+    for (const progress of [1, 0.25, 0.5]) {
+      DeviceEventEmitter.emit(PROGRESS_EVENT, { progress });
+    }
+  });
+
+  await archiveService.createZip(SOURCES, 'cache/a.zip', { onProgress });
 
   expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5]);
 });

@@ -24,11 +24,12 @@ const runArchiveTask = async (
 ): Promise<void> => {
   throwIfAborted(signal);
 
-  // An event comes for every entry, and a failing task reports 0.
+  // An event comes for every entry, and a failing task reports 0. Android divides by the entries
+  // seen so far, so it also reports 1 after the first file of a new zip.
   let reportedPercent = 0;
   const subscription = subscribe(({ progress }) => {
     const percent = Math.floor(progress * 100);
-    if (percent > reportedPercent) {
+    if (percent > reportedPercent && percent < 100) {
       reportedPercent = percent;
       onProgress?.(percent / 100);
     }
@@ -53,8 +54,8 @@ export const archiveService: ArchiveService = {
       throw new Error(`Cannot create "${zipPath}": it exists`);
     }
     await fileService.createDirectory(getParentPath(zipPath));
-    // The directory goes first: Android divides progress by the number of entries seen so far.
-    const sources = [directoryPath, filePath].map(getAbsolutePath);
+    // The file must go first. After a directory, zip4j (Android) stores a file under the name of its parent.
+    const sources = [filePath, directoryPath].map(getAbsolutePath);
     await runArchiveTask(
       () => zip(sources, getAbsolutePath(zipPath), NO_COMPRESSION),
       options,
