@@ -81,6 +81,7 @@ export const scenarios: Scenario[] = [
       await page.getByRole('dialog').waitFor();
     },
   },
+  { name: 'camera-starting', device: { cameraStatus: 'starting' } },
   { name: 'camera-interrupted', device: { cameraStatus: 'interrupted' } },
   {
     name: 'camera-permission-request',

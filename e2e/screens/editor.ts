@@ -148,5 +148,18 @@ export const scenarios: Scenario[] = [
       await page.getByText(t('editor.save.choiceTitle')).waitFor();
     },
   },
+  {
+    name: 'editor-unreadable-cut',
+    draft: STRIP_DRAFT,
+    prepare: async ({ page, app }) => {
+      await app.addFault({
+        operation: 'read',
+        effect: 'failAlways',
+        target: 'shot-0',
+      });
+      await app.navigate('/editor');
+      await page.getByText(t('editor.failures.unreadableCut.title')).waitFor();
+    },
+  },
   { name: 'editor-empty', path: '/editor' },
 ];

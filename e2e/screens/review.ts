@@ -27,6 +27,21 @@ export const scenarios: Scenario[] = [
   },
   { name: 'review-empty', path: '/review' },
   {
+    name: 'import-progress',
+    prepare: async ({ page, app }) => {
+      const data = await drawQuadrantPhoto().jpeg().toBuffer();
+      await app.addFault({
+        operation: 'write',
+        effect: 'stall',
+        target: 'drafts',
+      });
+      await pickFiles(page, [{ fileName: 'IMG_0001.jpg', data }], () =>
+        page.getByRole('button', { name: t('common.importPhotos') }).click(),
+      );
+      await page.getByText(t('import.progress')).waitFor();
+    },
+  },
+  {
     name: 'import-too-few',
     prepare: async ({ page }) => {
       const data = await drawQuadrantPhoto().jpeg().toBuffer();
