@@ -23,7 +23,10 @@ export const drawJpeg = (
   // `toBlob` waits for idle time, which can take seconds while the page animates.
   const dataUrl = canvas.toDataURL('image/jpeg', JPEG_QUALITY);
   const binaryText = atob(dataUrl.slice(dataUrl.indexOf(',') + 1));
-  const data = Uint8Array.from(binaryText, (byte) => byte.charCodeAt(0));
+  // `Uint8Array.from` iterates a string slowly enough to delay the countdown.
+  const data = new Uint8Array(binaryText.length).map((_, index) =>
+    binaryText.charCodeAt(index),
+  );
   return { ...size, data };
 };
 
