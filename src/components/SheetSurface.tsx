@@ -117,6 +117,8 @@ export const SheetSurface = (props: SheetProps): ReactElement => {
       ]}
     >
       <BottomSheet
+        // After a rotation the library can keep a stale content height, which clips the content.
+        key={frame.width}
         ref={sheetRef}
         accessible={false}
         accessibilityRole={null}

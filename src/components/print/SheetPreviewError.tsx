@@ -24,9 +24,9 @@ export const SheetPreviewError = ({
   const { t } = useTranslation();
   const isStripUnreadable = error instanceof UnreadableStripError;
   return (
-    <View className="w-full max-w-md flex-1 items-center justify-center gap-3 rounded-card bg-surface px-3">
+    <View className="w-full max-w-md flex-1 items-center justify-center gap-3 rounded-card bg-surface px-1">
       <Icon name="image-broken-variant" size={36} color="muted" />
-      <AppText role="alert" size="sm" className="text-center">
+      <AppText role="alert" size="sm" className="px-2 text-center">
         {isStripUnreadable
           ? t('print.unreadableSheet', { position })
           : t('print.previewFailed')}
