@@ -10,12 +10,12 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-const createProject = (platform) => ({
+const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testEnvironment: '<rootDir>/test/environment.js',
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
-  testMatch: ['**/*.test.ts?(x)'],
+  testMatch,
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: {
@@ -33,7 +33,16 @@ const createProject = (platform) => ({
 });
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    createProject('ios', ['**/*.test.ts?(x)']),
+    // Only the device services branch on the platform. The session tests run the whole app on it once.
+    createProject('android', [
+      '**/services/device/**/*.test.ts?(x)',
+      '**/CameraScreen.session.test.tsx',
+    ]),
+  ],
+  // The default leaves one core idle, which is half of a CI machine.
+  maxWorkers: '100%',
   // The first test of a file includes its uncached Babel transforms.
   testTimeout: 60_000,
 };
