@@ -24,7 +24,7 @@ import { AppText } from './AppText';
 
 export const SHEET_ANIMATION_MS = 220;
 
-const MAX_SHEET_WIDTH = 520;
+const MAX_SHEET_WIDTH = 600;
 /** In points. It must exceed 0, because the library ignores a move to position 0 after a rotation. */
 const TOP_GAP = 8;
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };

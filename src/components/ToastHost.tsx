@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { dismissToast, useToastStore } from '@/stores/toast.store';
 
 import { AppText } from './AppText';
@@ -15,12 +16,14 @@ const TONES = {
 } as const;
 
 /** Clears the toolbars and the shutter. */
-const BOTTOM_OFFSET = 132;
+const BOTTOM_OFFSETS = { portrait: 132, landscape: 68 };
 
 /** Shows the current toast as a pill. Touches pass through it. */
 export const ToastHost = (): ReactElement | null => {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const bottomOffset =
+    BOTTOM_OFFSETS[useIsLandscape() ? 'landscape' : 'portrait'];
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -34,7 +37,7 @@ export const ToastHost = (): ReactElement | null => {
   return (
     <View
       className="absolute inset-x-4 items-center pointer-events-none"
-      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+      style={{ bottom: insets.bottom + bottomOffset }}
     >
       <Animated.View
         key={toast.message}
