@@ -35,11 +35,8 @@ const createProject = (platform, testMatch) => ({
 module.exports = {
   projects: [
     createProject('ios', ['**/*.test.ts?(x)']),
-    // Only the device services branch on the platform. The session tests run the whole app on it once.
-    createProject('android', [
-      '**/services/device/**/*.test.ts?(x)',
-      '**/CameraScreen.session.test.tsx',
-    ]),
+    // Apart from the back button, whose test sets the platform itself, only these branch on it.
+    createProject('android', ['**/services/device/**/*.test.ts?(x)']),
   ],
   // The default leaves one core idle, which is half of a CI machine.
   maxWorkers: '100%',
