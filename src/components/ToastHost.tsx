@@ -3,7 +3,6 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { dismissToast, useToastStore } from '@/stores/toast.store';
 
 import { AppText } from './AppText';
@@ -16,14 +15,12 @@ const TONES = {
 } as const;
 
 /** Clears the toolbars and the shutter. */
-const BOTTOM_OFFSETS = { portrait: 132, landscape: 68 };
+const BOTTOM_OFFSET = 132;
 
 /** Shows the current toast as a pill. Touches pass through it. */
 export const ToastHost = (): ReactElement | null => {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
-  const bottomOffset =
-    BOTTOM_OFFSETS[useIsLandscape() ? 'landscape' : 'portrait'];
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -37,7 +34,7 @@ export const ToastHost = (): ReactElement | null => {
   return (
     <View
       className="absolute inset-x-4 items-center pointer-events-none"
-      style={{ bottom: insets.bottom + bottomOffset }}
+      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
     >
       <Animated.View
         key={toast.message}
