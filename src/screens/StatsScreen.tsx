@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { FrameSwatch } from '@/components/FrameSwatch';
 import { LayoutDiagram } from '@/components/LayoutDiagram';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { StateText } from '@/components/StateText';
 import { RankingCard } from '@/components/stats/RankingCard';
 import { StatTile } from '@/components/stats/StatTile';
 import { StorageCard } from '@/components/stats/StorageCard';
@@ -31,17 +31,10 @@ const EmptyRankings = (): ReactElement => {
         />
         <LayoutDiagram layoutId="polaroid" maxWidth={48} maxHeight={40} />
       </View>
-      <AppText
-        role="heading"
-        size="lg"
-        weight="extrabold"
-        className="text-center"
-      >
-        {t('stats.emptyTitle')}
-      </AppText>
-      <AppText color="muted" className="text-center">
-        {t('stats.emptyMessage')}
-      </AppText>
+      <StateText
+        title={t('stats.emptyTitle')}
+        message={t('stats.emptyMessage')}
+      />
       <Button {...openCameraAction} className="mt-3" />
     </View>
   );

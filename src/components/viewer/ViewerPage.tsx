@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { StripImage } from '@/components/library/StripImage';
+import { StateText } from '@/components/StateText';
 import { StripOutline } from '@/components/StripOutline';
 import { computeContainedRect, type Size } from '@/helpers/rect';
 import type { StripSummary } from '@/models/stripSummary';
@@ -30,17 +30,10 @@ const MissingFile = (): ReactElement => {
       <View className="mb-2 size-20 items-center justify-center rounded-full bg-control">
         <Icon name="image-off-outline" size={36} color="accent" />
       </View>
-      <AppText
-        role="heading"
-        size="lg"
-        weight="extrabold"
-        className="text-center"
-      >
-        {t('viewer.missingTitle')}
-      </AppText>
-      <AppText color="muted" className="text-center">
-        {t('viewer.missingMessage')}
-      </AppText>
+      <StateText
+        title={t('viewer.missingTitle')}
+        message={t('viewer.missingMessage')}
+      />
     </View>
   );
 };
