@@ -64,11 +64,18 @@ export const drawStrip = (
   const geometry = computeStripGeometry(design);
   const { width, height, cellRects } = geometry;
   const bounds = bleedRect ?? { x: 0, y: 0, width, height };
+  const outlineRadius = bleedRect ? 0 : design.radius;
 
   canvas.save();
-  clipRoundedRect(canvas, bounds, bleedRect ? 0 : design.radius);
+  clipRoundedRect(canvas, bounds, outlineRadius);
   drawFrame(canvas, resolveFrame(design), geometry, bounds);
+  canvas.restore();
+
+  // The cells have the outline's radius and so lie inside it. Its clip would make them ten times as slow.
   drawCells(canvas, design, cellRects, assets);
+
+  canvas.save();
+  clipRoundedRect(canvas, bounds, outlineRadius);
   drawCaption(canvas, { design, geometry, fonts: assets.fonts });
   design.stickers.forEach((sticker, index) => {
     if (index !== hiddenStickerIndex) drawSticker(canvas, sticker, geometry);

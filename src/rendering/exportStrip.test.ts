@@ -112,6 +112,15 @@ describe('the exported file', () => {
     expect(image.getPixel(0, 0)[3]).toBe(0);
   });
 
+  it('keeps the cuts out of the transparent corners without a margin', async () => {
+    const image = await exportAndDecode(
+      { margin: 0, radius: 60 },
+      { format: 'png' },
+    );
+
+    expect(image.getPixel(16, 16)[3]).toBe(0);
+  });
+
   it.each(['jpg', 'png'])('is tagged 300 dpi as a %s', async (format) => {
     expect((await exportAndDecode({}, { format })).density).toBe(300);
   });

@@ -1,25 +1,18 @@
 import { type SkImage } from '@shopify/react-native-skia';
 
-import { runWithDisposal, runWithDisposalAsync } from '@/helpers/disposal';
-import { limitLongestEdge } from '@/helpers/rect';
+import { runWithDisposalAsync } from '@/helpers/disposal';
 import { scaleSize } from '@/helpers/scaleSize';
 import { waitForNextFrame } from '@/helpers/waitForNextFrame';
 import type { CellSource } from '@/models/cellSource';
 import type { Design, ExportOptions } from '@/models/design';
-import { resolveFrame } from '@/models/frame';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
-import { drawFrame } from './drawFrame';
 import { drawStrip } from './drawStrip';
 import { BASE_DPI, type EncodedImage, encodeImage } from './encodeImage';
+import { encodeThumbnail } from './encodeThumbnail';
 import { UnreadableCutError } from './loadCellImage';
 import { loadStripAssets, type RenderingServices } from './loadStripAssets';
-import { getImageRect } from './readPixels';
 import { renderImage } from './renderImage';
-import { resizeImage } from './resizeImage';
-
-/** A tile of the Library's three-column grid is up to 200 points tall, at 3 pixels a point. */
-export const THUMBNAIL_EDGE_PX = 600;
 
 export interface StripExport {
   image: EncodedImage;
@@ -48,29 +41,6 @@ const renderStrip = (
       canvas.scale(scale, scale);
       drawStrip(canvas, { design, assets, bleedRect });
     });
-  });
-
-const encodeThumbnail = (stripImage: SkImage, design: Design): EncodedImage =>
-  runWithDisposal((track) => {
-    const geometry = computeStripGeometry(design);
-    const { width, height } = geometry;
-    const size = limitLongestEdge(geometry, THUMBNAIL_EDGE_PX);
-    const smallImage = track(
-      resizeImage(stripImage, getImageRect(stripImage), size),
-    );
-    const opaqueImage = renderImage(size, (canvas) => {
-      canvas.save();
-      canvas.scale(size.width / width, size.height / height);
-      drawFrame(canvas, resolveFrame(design), geometry, {
-        x: 0,
-        y: 0,
-        width,
-        height,
-      });
-      canvas.restore();
-      canvas.drawImage(smallImage, 0, 0);
-    });
-    return encodeImage(track(opaqueImage), 'jpg');
   });
 
 const exportAtScale = (
