@@ -26,7 +26,13 @@ const renderPreview = async ({ services, ...initialProps }) => {
   const onError = jest.fn();
   const createElement = (props) => (
     <ServicesContext value={services}>
-      <StripPreview {...SIZE} {...initialProps} onError={onError} {...props} />
+      <StripPreview
+        {...SIZE}
+        exportScale={1}
+        {...initialProps}
+        onError={onError}
+        {...props}
+      />
     </ServicesContext>
   );
   const view = render(createElement());
@@ -48,8 +54,8 @@ const readPreview = () => {
 
 const spyOnDecoding = () => jest.spyOn(Skia.Image, 'MakeImageFromEncoded');
 
-const exportWithTimers = async (scene) => {
-  const result = exportScene(scene, { format: 'png' });
+const exportWithTimers = async (scene, scale = 1) => {
+  const result = exportScene(scene, { format: 'png', scale });
   await finishLoading();
   return result;
 };
@@ -133,6 +139,39 @@ describe('drawing', () => {
   });
 });
 
+describe('while the third cut is loading', () => {
+  const onLoad = jest.fn();
+
+  beforeEach(async () => {
+    const scene = await createScene();
+    const { files } = scene.services;
+    const readBytes = files.readBytes.bind(files);
+    jest
+      .spyOn(files, 'readBytes')
+      .mockImplementation((path) =>
+        path === scene.sources[2].path
+          ? new Promise(() => {})
+          : readBytes(path),
+      );
+    await renderPreview({ ...scene, onLoad });
+  });
+
+  it('shows the cuts before it', async () => {
+    expectColor(
+      (await readPreview()).getPixel(100, CELL_CENTERS_Y[1]),
+      CUT_COLORS[1],
+    );
+  });
+
+  it('shows a spinner', () => {
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('has not called onLoad', () => {
+    expect(onLoad).not.toHaveBeenCalled();
+  });
+});
+
 describe('decoding', () => {
   it.each([
     ['a slider', { margin: 90, gap: 0, radius: 40 }],
@@ -179,14 +218,23 @@ describe('decoding', () => {
     expect(decodeSpy).toHaveBeenCalledTimes(1);
   });
 
-  it('shares its images with a 1× export', async () => {
+  it.each([1, 2])('shares its images with a %i× export', async (scale) => {
     const scene = await createScene();
-    await renderPreview(scene);
+    await renderPreview({ ...scene, exportScale: scale });
     const decodeSpy = spyOnDecoding();
 
-    await exportWithTimers(scene);
+    await exportWithTimers(scene, scale);
 
     expect(decodeSpy).not.toHaveBeenCalled();
+  });
+
+  it('decodes each cut once while it fills the cells', async () => {
+    const scene = await createScene();
+    const decodeSpy = spyOnDecoding();
+
+    await renderPreview(scene);
+
+    expect(decodeSpy).toHaveBeenCalledTimes(4);
   });
 });
 

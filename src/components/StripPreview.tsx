@@ -1,16 +1,26 @@
 // Fast Refresh would rerun the effects with Skia objects that their clean-up has disposed.
 // @refresh reset
 import { SkiaPictureView, type SkPicture } from '@shopify/react-native-skia';
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View, type ViewStyle } from 'react-native';
 
 import { useDisposableState } from '@/hooks/useDisposableState';
 import { useStripAssets } from '@/hooks/useStripAssets';
 import type { CellSource } from '@/models/cellSource';
-import type { Design } from '@/models/design';
+import type { Design, ExportOptions } from '@/models/design';
+import { choosePreviewScale } from '@/models/previewScale';
+import { computeStripGeometry } from '@/models/stripGeometry';
 import { recordStripPicture } from '@/rendering/recordStripPicture';
 import { colors } from '@/theme/tokens';
+
+import { getRectStyle } from './getRectStyle';
 
 /** In points. */
 const CANVAS_SIZE_STEP = 128;
@@ -19,11 +29,14 @@ interface Props {
   design: Design;
   /** In cell order. Null draws an empty cell. */
   sources: readonly (CellSource | null)[];
+  exportScale: ExportOptions['scale'];
   /** The strip's size on screen, in points, at the aspect ratio of its geometry. */
   width: number;
   height: number;
   /** A sticker to leave out, because the Editor shows it as an overlay. */
   hiddenStickerIndex?: number | null;
+  /** Called once, when every cut has been drawn. */
+  onLoad?: () => void;
   /** Called when a cut or font cannot be loaded. A new `key` retries. */
   onError: (error: unknown) => void;
 }
@@ -44,9 +57,11 @@ const getCanvasStyle = (width: number, height: number): ViewStyle => ({
 export const StripPreview = ({
   design,
   sources,
+  exportScale,
   width,
   height,
   hiddenStickerIndex,
+  onLoad,
   onError,
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -55,11 +70,15 @@ export const StripPreview = ({
   const assets = useStripAssets({
     design,
     sources,
+    scale: choosePreviewScale(design.layoutId, exportScale),
     onError: (error) => {
       setHasFailed(true);
       onError(error);
     },
   });
+  const isLoaded = assets?.pendingCellIndex === null;
+  const geometry = computeStripGeometry(design);
+  const pendingCellRect = geometry.cellRects[assets?.pendingCellIndex ?? 0];
 
   // A layout effect updates the picture in the same frame as the overlays above it.
   useLayoutEffect(() => {
@@ -68,9 +87,14 @@ export const StripPreview = ({
     replacePicture(recordStripPicture(scene, { width, height }));
   }, [assets, design, hiddenStickerIndex, width, height, replacePicture]);
 
+  const handleLoad = useEffectEvent(() => onLoad?.());
+  useEffect(() => {
+    if (isLoaded) handleLoad();
+  }, [isLoaded]);
+
   return (
     <View
-      className="items-center justify-center overflow-hidden pointer-events-none"
+      className="overflow-hidden pointer-events-none"
       style={{ width, height }}
     >
       {picture && (
@@ -79,10 +103,11 @@ export const StripPreview = ({
           style={getCanvasStyle(width, height)}
         />
       )}
-      {!picture && !hasFailed && (
+      {!isLoaded && !hasFailed && pendingCellRect && (
         <ActivityIndicator
           aria-label={t('common.loading')}
           color={colors.muted}
+          style={getRectStyle(pendingCellRect, width / geometry.width)}
         />
       )}
     </View>

@@ -9,40 +9,57 @@ import { loadStripAssets, type StripAssets } from '@/rendering/loadStripAssets';
 import { useDisposableState } from './useDisposableState';
 import { useServices } from './useServices';
 
-/** A phone shows a strip at about its 1× size. A fixed scale means that no resize decodes again. */
-const PREVIEW_SCALE = 1;
-
 interface Options {
   design: Design;
   sources: readonly (CellSource | null)[];
+  /** The size of the cell images, as a multiple of the layout's cell size. */
+  scale: number;
   onError: (error: unknown) => void;
 }
 
-/** Returns null until the first load ends. During a later load it returns the previous assets. */
+interface PreviewAssets extends StripAssets {
+  /** The cell that the first load fills next, or null once it has filled them all. */
+  pendingCellIndex: number | null;
+}
+
+/**
+ * The first load returns null, then assets without a cut, and then one more cut at a time.
+ * During a later load it returns the previous assets.
+ */
 export const useStripAssets = ({
   design,
   sources,
+  scale,
   onError,
-}: Options): StripAssets | null => {
+}: Options): PreviewAssets | null => {
   const services = useServices();
-  const [assets, replaceAssets] = useDisposableState<StripAssets>();
+  const [assets, replaceAssets] = useDisposableState<PreviewAssets>();
   const { layoutId, caption } = design;
   const requestKey = JSON.stringify([
     layoutId,
     sources,
+    scale,
     caption.font,
     getCaptionText(caption),
   ]);
 
   const loadAssets = useEffectEvent(async (signal: AbortSignal) => {
-    const loadedAssets = await loadStripAssets(
-      services,
-      design,
-      sources,
-      PREVIEW_SCALE,
-    );
-    if (signal.aborted) loadedAssets.dispose();
-    else replaceAssets(loadedAssets);
+    const minCutCount = assets?.pendingCellIndex === null ? sources.length : 0;
+    // Each pass shares the images of the previous one, so it decodes one cut.
+    for (let count = minCutCount; count <= sources.length; count += 1) {
+      const loadedAssets = await loadStripAssets(
+        services,
+        design,
+        sources.map((source, index) => (index < count ? source : null)),
+        scale,
+      );
+      if (signal.aborted) {
+        loadedAssets.dispose();
+        return;
+      }
+      const pendingCellIndex = count < sources.length ? count : null;
+      replaceAssets({ ...loadedAssets, pendingCellIndex });
+    }
   });
   const handleError = useEffectEvent(onError);
 

@@ -32,7 +32,7 @@ const getCellImageKey = (
 
 /**
  * Shares one decoded cell among its current users, so the Editor opens with the images of Review,
- * and a 1× export or a GIF uses those of its preview. Nothing stays cached without a user.
+ * and an export or a GIF uses those of its preview. Nothing stays cached without a user.
  */
 export const acquireCellImage = async (
   services: Pick<Services, 'files'>,

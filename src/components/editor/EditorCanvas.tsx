@@ -55,6 +55,7 @@ export const EditorCanvas = ({
           committedDesign={committedDraft.design}
           // Each new crop decodes its photo, so the strip does not follow the zoom slider.
           sources={getDraftCellSources(committedDraft)}
+          exportScale={draft.exportOptions.scale}
           size={size}
           isInteractive={!cutSource}
           onError={() => setHasFailed(true)}

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { Size } from '@/helpers/rect';
 import { useStickerGestures } from '@/hooks/editor/useStickerGestures';
 import type { CellSource } from '@/models/cellSource';
-import type { Design } from '@/models/design';
+import type { Design, ExportOptions } from '@/models/design';
 import { computeStripViewport } from '@/models/editor/stickerGeometry';
 import { computeStripGeometry } from '@/models/stripGeometry';
 import { useEditorStore } from '@/stores/editor.store';
@@ -20,6 +20,7 @@ interface Props {
   design: Design;
   committedDesign: Design;
   sources: readonly (CellSource | null)[];
+  exportScale: ExportOptions['scale'];
   size: Size;
   /** False while another view covers the strip. */
   isInteractive: boolean;
@@ -31,10 +32,12 @@ export const StripCanvas = ({
   design,
   committedDesign,
   sources,
+  exportScale,
   size,
   isInteractive,
   onError,
 }: Props): ReactElement => {
+  const [areCutsDrawn, setAreCutsDrawn] = useState(false);
   const selectedIndex = useEditorStore((state) => state.selectedStickerIndex);
   const viewport = computeStripViewport(computeStripGeometry(design), size);
   const { drag, canvasGesture, resizeGesture } = useStickerGestures(
@@ -51,9 +54,11 @@ export const StripCanvas = ({
         <StripPreview
           design={design}
           sources={sources}
+          exportScale={exportScale}
           width={viewport.width}
           height={viewport.height}
           hiddenStickerIndex={selectedIndex}
+          onLoad={() => setAreCutsDrawn(true)}
           onError={onError}
         />
         <StripOutline radius={design.radius * viewport.pointsPerPixel} />
@@ -65,6 +70,7 @@ export const StripCanvas = ({
               // The targets are invisible, so they skip the renders of a slider's drag.
               design={committedDesign}
               size={size}
+              areCutsDrawn={areCutsDrawn}
               selectedStickerIndex={selectedIndex}
             />
           </View>

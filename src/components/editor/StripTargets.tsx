@@ -27,6 +27,8 @@ interface Props {
   design: Design;
   /** The size of the canvas around the strip. */
   size: Size;
+  /** A cut has no button until it is on screen. */
+  areCutsDrawn: boolean;
   selectedStickerIndex: number | null;
 }
 
@@ -34,12 +36,14 @@ interface Props {
 export const StripTargets = memo(function StripTargets({
   design,
   size,
+  areCutsDrawn,
   selectedStickerIndex,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const geometry = computeStripGeometry(design);
   const viewport = computeStripViewport(geometry, size);
   const { pointsPerPixel } = viewport;
+  const cellRects = areCutsDrawn ? geometry.cellRects : [];
 
   const handleCellPress = (cellIndex: number): void => {
     if (selectedStickerIndex !== null || Keyboard.isVisible()) clearFocus();
@@ -54,7 +58,7 @@ export const StripTargets = memo(function StripTargets({
         onPress={clearFocus}
         style={StyleSheet.absoluteFill}
       />
-      {geometry.cellRects.map((rect, index) => (
+      {cellRects.map((rect, index) => (
         <Pressable
           key={index}
           role="button"

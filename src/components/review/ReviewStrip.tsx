@@ -9,6 +9,7 @@ import { type Draft, getDraftCellSources } from '@/models/draft';
 import { computeStripGeometry } from '@/models/stripGeometry';
 import { showToast } from '@/stores/toast.store';
 
+import { getRectStyle } from '../getRectStyle';
 import { StripOutline } from '../StripOutline';
 import { StripPreview } from '../StripPreview';
 import { EmptyCellNumber } from './EmptyCellNumber';
@@ -43,24 +44,20 @@ export const ReviewStrip = ({ draft, onPressShot }: Props): ReactElement => {
           <StripPreview
             design={draft.design}
             sources={getDraftCellSources(draft)}
+            exportScale={draft.exportOptions.scale}
             width={stripRect.width}
             height={stripRect.height}
             onError={() => showToast('error', t('review.previewFailed'))}
           />
           <StripOutline radius={draft.design.radius * scale} />
-          {geometry.cellRects.map(({ x, y, width, height }, cellIndex) => {
+          {geometry.cellRects.map((cellRect, cellIndex) => {
             const cell = draft.cells[cellIndex];
             return (
               <View
                 key={cellIndex}
                 aria-hidden
-                className="absolute items-center justify-center"
-                style={{
-                  left: x * scale,
-                  top: y * scale,
-                  width: width * scale,
-                  height: height * scale,
-                }}
+                className="items-center justify-center"
+                style={getRectStyle(cellRect, scale)}
               >
                 {cell ? (
                   <Pressable
