@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Size } from '@/helpers/rect';
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
-import type { CellSource } from '@/models/cellSource';
+import { useShownEdit } from '@/hooks/editor/useShownEdit';
 import { DEFAULT_CROP, MAX_CROP_ZOOM } from '@/models/crop';
+import { type Draft, getDraftCellSources } from '@/models/draft';
 import { type CropDelta, transformCrop } from '@/models/editor/cropTransform';
 import { type EditChange, setCrop } from '@/models/editor/edit';
+import { LAYOUTS } from '@/models/layout';
 import { openTool } from '@/stores/editor.store';
 
 import { IconButton } from '../IconButton';
@@ -20,20 +21,18 @@ import { ToolFrame } from './ToolFrame';
 const MOVE_STEP = 0.05;
 
 interface Props {
-  sources: readonly (CellSource | null)[];
-  source: CellSource;
-  cell: Size;
+  draft: Draft;
   cellIndex: number;
 }
 
-export const CutTool = ({
-  sources,
-  source,
-  cell,
-  cellIndex,
-}: Props): ReactElement => {
+export const CutTool = ({ draft, cellIndex }: Props): ReactElement | null => {
   const { t } = useTranslation();
   const commitEdit = useCommitEdit();
+  const sources = getDraftCellSources(useShownEdit(draft));
+  const source = sources[cellIndex];
+  if (!source) return null;
+
+  const { cell } = LAYOUTS[draft.design.layoutId];
   const { crop } = source;
   const hasOtherCuts = sources.length > 1;
 

@@ -23,12 +23,10 @@ interface Props {
 
 export const DraftEditor = ({ draft }: Props): ReactElement => {
   const { t } = useTranslation();
-  const pendingEdit = useEditorStore((state) => state.pendingEdit);
   const isToolOpen = useEditorStore((state) => state.tool !== null);
   const saveFlow = useSaveFlow(draft);
   const leaveFlow = useLeaveFlow(draft);
   const isSaving = saveFlow.state.status === 'saving';
-  const shownDraft = { ...draft, ...pendingEdit };
 
   const handleBack = (): void => {
     if (isSaving) return;
@@ -53,11 +51,9 @@ export const DraftEditor = ({ draft }: Props): ReactElement => {
                   onSave={saveFlow.requestSave}
                 />
               }
-              picture={
-                <EditorCanvas draft={shownDraft} committedDraft={draft} />
-              }
+              picture={<EditorCanvas committedDraft={draft} />}
             >
-              <EditorControls draft={shownDraft} committedDraft={draft} />
+              <EditorControls draft={draft} />
             </SplitLayout>
           </Screen>
         </View>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useShownEdit } from '@/hooks/editor/useShownEdit';
 import { useElementSize } from '@/hooks/useElementSize';
 import { type Draft, getDraftCellSources } from '@/models/draft';
 import { useEditorStore } from '@/stores/editor.store';
@@ -13,17 +14,13 @@ import { CropCanvas } from './CropCanvas';
 import { StripCanvas } from './StripCanvas';
 
 interface Props {
-  /** Includes the drag in progress. */
-  draft: Draft;
   committedDraft: Draft;
 }
 
 /** The strip, or the cut that is being adjusted. */
-export const EditorCanvas = ({
-  draft,
-  committedDraft,
-}: Props): ReactElement => {
+export const EditorCanvas = ({ committedDraft }: Props): ReactElement => {
   const { t } = useTranslation();
+  const draft = useShownEdit(committedDraft);
   const tool = useEditorStore((state) => state.tool);
   const [size, handleLayout] = useElementSize();
   const [hasFailed, setHasFailed] = useState(false);

@@ -32,7 +32,7 @@ export const LayoutTab = ({ edit }: Props): ReactElement => {
       </View>
       {/* The sections share one height, so that the control above stays under the finger. */}
       <View className="min-h-[148px] justify-center">
-        {section === 'spacing' && <SpacingControls design={edit.design} />}
+        {section === 'spacing' && <SpacingControls edit={edit} />}
         {section === 'cuts' && (
           <CutControls selectedLayoutId={edit.design.layoutId} />
         )}

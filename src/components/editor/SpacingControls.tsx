@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type Design, MAX_SPACING } from '@/models/design';
-import { setDesign } from '@/models/editor/edit';
+import { useShownEdit } from '@/hooks/editor/useShownEdit';
+import { MAX_SPACING } from '@/models/design';
+import { type Edit, setDesign } from '@/models/editor/edit';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
 import { EditSlider } from './EditSlider';
@@ -11,11 +12,12 @@ import { EditSlider } from './EditSlider';
 const SPACING_NAMES = ['margin', 'gap', 'radius'] as const;
 
 interface Props {
-  design: Design;
+  edit: Edit;
 }
 
-export const SpacingControls = ({ design }: Props): ReactElement => {
+export const SpacingControls = ({ edit }: Props): ReactElement => {
   const { t } = useTranslation();
+  const { design } = useShownEdit(edit);
   // A sprocket frame draws a least margin, so its slider starts there.
   const { margin: minMargin, cellRects } = computeStripGeometry({
     ...design,
