@@ -1,8 +1,10 @@
+import { Skia } from '@shopify/react-native-skia';
 import { pressButtonAndWait, pressControl } from '@test/controls';
 import { createTestServices } from '@test/createTestServices';
 import { decodeImage } from '@test/images';
 import { advanceTime, renderApp, reportLayout } from '@test/renderApp';
 import { seedStrips } from '@test/seedStrips';
+import { watchSkiaObjects } from '@test/watchSkiaObjects';
 import { screen } from '@testing-library/react-native';
 
 import { getStripCellSources } from '@/actions/stripPaths';
@@ -27,6 +29,8 @@ const openPrintSheet = async (services, ids) => {
 const getPickedStrips = () =>
   screen.queryAllByRole('button', { name: /^Remove .+,/ });
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('PrintScreen', () => {
   it('acceptance 10: saves one 1200×1800 sheet at 300 dpi from two strips', async () => {
     const { services } = await createLibrary('strip4', 'strip4');
@@ -41,6 +45,28 @@ describe('PrintScreen', () => {
       height: 1800,
       density: 300,
     });
+  });
+
+  it('saves the previewed sheet without decoding a cut again', async () => {
+    const { services } = await createLibrary('strip4');
+    await openPrintSheet(services, 'a');
+    const decodeSpy = jest.spyOn(Skia.Image, 'MakeImageFromEncoded');
+
+    await pressButtonAndWait('Save sheet');
+
+    expect(services.gallery.savedFiles).toHaveLength(1);
+    expect(decodeSpy).not.toHaveBeenCalled();
+  });
+
+  it('disposes the cuts of a sheet that leaves the screen', async () => {
+    const { services } = await createLibrary('square');
+    const watcher = watchSkiaObjects();
+    await openPrintSheet(services, 'a');
+
+    await pressButtonAndWait(/^Remove Square/);
+
+    watcher.stop();
+    expect(watcher.listLiveTypes()).not.toContain('Image');
   });
 
   it('starts at two a sheet for a lone 2×6 strip', async () => {

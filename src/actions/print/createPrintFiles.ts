@@ -1,16 +1,20 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { runWithDisposalAsync } from '@/helpers/disposal';
+import { waitForNextFrame } from '@/helpers/waitForNextFrame';
 import { type ExportFile, formatExportFileName } from '@/models/exportFileName';
+import type { PrintTile } from '@/models/printTile';
+import type { Strip } from '@/models/strip';
 import {
   encodePrintSheet,
   type RenderedTile,
 } from '@/rendering/print/encodePrintSheet';
+import { renderPrintTile } from '@/rendering/print/renderPrintTile';
 import type { Services } from '@/services/services';
 
 import type { BatchOptions } from '../exportFiles';
 import { deleteExportFiles, writeExportFile } from '../writeExportFile';
-import { loadPrintTiles, loadTileImage } from './loadPrintTiles';
+import { loadPrintTiles, loadTileAssets } from './loadPrintTiles';
 
 const PRINT_RESOLUTION = 1;
 
@@ -20,6 +24,17 @@ export interface PrintRequest {
   hasCutMarks: boolean;
 }
 
+const loadTileImage = (
+  services: Services,
+  tile: PrintTile<Strip>,
+): Promise<SkImage> =>
+  runWithDisposalAsync(async (track) => {
+    const assets = track(await loadTileAssets(services, tile));
+    // Lets the progress show, since cuts that the preview holds load without yielding.
+    await waitForNextFrame();
+    return renderPrintTile(tile, assets, PRINT_RESOLUTION);
+  });
+
 /** Returns null after an abort. */
 const renderSheet = (
   services: Services,
@@ -28,12 +43,13 @@ const renderSheet = (
   { onProgress, signal }: BatchOptions,
 ): Promise<Uint8Array | null> =>
   runWithDisposalAsync(async (track) => {
+    // The tiles of a sheet have one size, so those of the same strip share an image.
     const imageByStripId = new Map<string, SkImage>();
     const renderedTiles: RenderedTile[] = [];
     for (const tile of await loadPrintTiles(services, stripIds)) {
       const image =
         imageByStripId.get(tile.strip.id) ??
-        track(await loadTileImage(services, tile, PRINT_RESOLUTION));
+        track(await loadTileImage(services, tile));
       if (signal?.aborted) return null;
       imageByStripId.set(tile.strip.id, image);
       renderedTiles.push({ ...tile, image });

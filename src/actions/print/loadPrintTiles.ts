@@ -1,9 +1,7 @@
-import type { SkImage } from '@shopify/react-native-skia';
-
 import { layOutSheet, type PrintTile } from '@/models/printTile';
 import type { Strip } from '@/models/strip';
 import { UnreadableCutError } from '@/rendering/loadCellImage';
-import { renderPrintTile } from '@/rendering/print/renderPrintTile';
+import { loadStripAssets, type StripAssets } from '@/rendering/loadStripAssets';
 import type { Services } from '@/services/services';
 
 import { readStrip } from '../readStrip';
@@ -35,21 +33,17 @@ export const loadPrintTiles = async (
 };
 
 /**
- * Returns the picture of `tile`, which the caller disposes. The tiles of a sheet have one size, so
- * those of the same strip can share it. Rejects with `UnreadableStripError` for an unreadable cut.
+ * Loads the cuts of a tile at their printed size, for the caller to dispose.
+ * Rejects with `UnreadableStripError` for an unreadable cut.
  */
-export const loadTileImage = (
+export const loadTileAssets = (
   services: Services,
-  tile: PrintTile<Strip>,
-  resolution: number,
-): Promise<SkImage> =>
-  renderPrintTile(
-    services,
-    tile,
-    getStripCellSources(tile.strip),
-    resolution,
-  ).catch((error: unknown) => {
-    throw error instanceof UnreadableCutError
-      ? new UnreadableStripError(tile.strip.id, error)
-      : error;
-  });
+  { strip, scale }: PrintTile<Strip>,
+): Promise<StripAssets> =>
+  loadStripAssets(services, strip, getStripCellSources(strip), scale).catch(
+    (error: unknown) => {
+      throw error instanceof UnreadableCutError
+        ? new UnreadableStripError(strip.id, error)
+        : error;
+    },
+  );

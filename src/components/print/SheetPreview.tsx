@@ -12,6 +12,7 @@ import { colors } from '@/theme/tokens';
 
 import { CutMarks } from './CutMarks';
 import { SheetPreviewError } from './SheetPreviewError';
+import { TileThumbnail } from './TileThumbnail';
 
 const FADE_DURATION_MS = 120;
 
@@ -79,16 +80,17 @@ export const SheetPreview = ({
         className="items-center justify-center"
         style={scaleSize(SHEET_SIZE, scale)}
       >
-        {tiles.map(({ strip, rect }, index) => (
+        {tiles.map((tile, index) => (
           <View
             key={index}
             aria-hidden
             className="absolute"
-            style={getTileStyle(rect, scale)}
+            style={getTileStyle(tile.rect, scale)}
           >
+            <TileThumbnail tile={tile} sheetScale={scale} />
             <Image
               alt=""
-              source={uriByStripId.get(strip.id)}
+              source={uriByStripId.get(tile.strip.id)}
               cachePolicy="none"
               contentFit="fill"
               transition={FADE_DURATION_MS}

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { getStripCellSources } from '@/actions/stripPaths';
 import { runWithDisposal } from '@/helpers/disposal';
+import { disposeOnAbort } from '@/helpers/disposeOnAbort';
 import { startAbortableTask } from '@/helpers/startAbortableTask';
 import type { FilterId } from '@/models/filter';
 import { computeGifSize } from '@/models/gif';
@@ -35,12 +36,9 @@ export const useGifPreviewFrames = (
     const loadFrames = async (signal: AbortSignal): Promise<void> => {
       for (const [index, source] of getStripCellSources(strip).entries()) {
         const cut = await acquireCellImage(services, source, size);
-        if (signal.aborted) {
-          cut.dispose();
-          return;
-        }
         // Held while the preview shows, so that encoding the GIF decodes no cut again.
-        signal.addEventListener('abort', cut.dispose);
+        disposeOnAbort(signal, cut);
+        if (signal.aborted) return;
         const uri = runWithDisposal((track) =>
           encodeDataUri(track(renderFilteredImage(cut.image, filterId))),
         );

@@ -1,12 +1,14 @@
 import type { Mutex } from 'async-mutex';
 import { useEffect, useState } from 'react';
 
-import { loadPrintTiles, loadTileImage } from '@/actions/print/loadPrintTiles';
-import { runWithDisposalAsync } from '@/helpers/disposal';
+import { loadPrintTiles, loadTileAssets } from '@/actions/print/loadPrintTiles';
+import { runWithDisposal } from '@/helpers/disposal';
+import { disposeOnAbort } from '@/helpers/disposeOnAbort';
 import { startAbortableTask } from '@/helpers/startAbortableTask';
 import type { PrintTile } from '@/models/printTile';
 import type { Strip } from '@/models/strip';
 import { encodeDataUri } from '@/rendering/encodeDataUri';
+import { renderPrintTile } from '@/rendering/print/renderPrintTile';
 
 import { useServices } from '../useServices';
 
@@ -47,9 +49,13 @@ export const usePrintPreview = (
       for (const tile of loadedTiles) {
         if (signal.aborted) return;
         if (uris.has(tile.strip.id)) continue;
-        const uri = await runWithDisposalAsync(async (track) =>
+        const assets = await loadTileAssets(services, tile);
+        // Held while the sheet is mounted, so that saving it decodes no cut again.
+        disposeOnAbort(signal, assets);
+        if (signal.aborted) return;
+        const uri = runWithDisposal((track) =>
           encodeDataUri(
-            track(await loadTileImage(services, tile, PREVIEW_RESOLUTION)),
+            track(renderPrintTile(tile, assets, PREVIEW_RESOLUTION)),
           ),
         );
         uris.set(tile.strip.id, uri);

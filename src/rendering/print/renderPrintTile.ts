@@ -1,52 +1,44 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { runWithDisposalAsync } from '@/helpers/disposal';
 import { scaleSize } from '@/helpers/scaleSize';
-import type { CellSource } from '@/models/cellSource';
 import { getUprightSize, type PrintTile } from '@/models/printTile';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
 import { drawStrip } from '../drawStrip';
-import { loadStripAssets, type RenderingServices } from '../loadStripAssets';
+import type { StripAssets } from '../loadStripAssets';
 import { renderImage } from '../renderImage';
 
 /** In the strip's pixels. Keeps the frame's anti-aliased edge outside the image, which must be opaque. */
 const OVERDRAW_PX = 8;
 
 /**
- * Draws one tile from its cuts, and returns an image that the caller disposes.
+ * Draws one tile, and returns an image that the caller disposes.
  * `resolution` is 1 for print, and less for a preview.
  */
 export const renderPrintTile = (
-  services: RenderingServices,
   tile: PrintTile,
-  sources: readonly CellSource[],
+  assets: StripAssets,
   resolution: number,
-): Promise<SkImage> =>
-  runWithDisposalAsync(async (track) => {
-    const design = tile.strip;
-    const scale = tile.scale * resolution;
-    const assets = track(
-      await loadStripAssets(services, design, sources, scale),
-    );
+): SkImage => {
+  const design = tile.strip;
+  const geometry = computeStripGeometry(design);
+  const uprightSize = getUprightSize(tile);
+  const bleedWidth = uprightSize.width / tile.scale + 2 * OVERDRAW_PX;
+  const bleedHeight = uprightSize.height / tile.scale + 2 * OVERDRAW_PX;
+  const bleedRect = {
+    x: (geometry.width - bleedWidth) / 2,
+    y: (geometry.height - bleedHeight) / 2,
+    width: bleedWidth,
+    height: bleedHeight,
+  };
 
-    const geometry = computeStripGeometry(design);
-    const uprightSize = getUprightSize(tile);
-    const bleedWidth = uprightSize.width / tile.scale + 2 * OVERDRAW_PX;
-    const bleedHeight = uprightSize.height / tile.scale + 2 * OVERDRAW_PX;
-    const bleedRect = {
-      x: (geometry.width - bleedWidth) / 2,
-      y: (geometry.height - bleedHeight) / 2,
-      width: bleedWidth,
-      height: bleedHeight,
-    };
-
-    const imageSize = scaleSize(tile.rect, resolution);
-    return renderImage(imageSize, (canvas) => {
-      canvas.translate(imageSize.width / 2, imageSize.height / 2);
-      if (tile.isRotated) canvas.rotate(-90, 0, 0);
-      canvas.scale(scale, scale);
-      canvas.translate(-geometry.width / 2, -geometry.height / 2);
-      drawStrip(canvas, { design, assets, bleedRect });
-    });
+  const scale = tile.scale * resolution;
+  const imageSize = scaleSize(tile.rect, resolution);
+  return renderImage(imageSize, (canvas) => {
+    canvas.translate(imageSize.width / 2, imageSize.height / 2);
+    if (tile.isRotated) canvas.rotate(-90, 0, 0);
+    canvas.scale(scale, scale);
+    canvas.translate(-geometry.width / 2, -geometry.height / 2);
+    drawStrip(canvas, { design, assets, bleedRect });
   });
+};
