@@ -10,6 +10,8 @@ import {
 import { act, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
+import { pressShutter } from '@/actions/session/startSession';
+
 const countSounds = (services, name) =>
   getSoundNames(services).filter((soundName) => soundName === name).length;
 
@@ -128,6 +130,47 @@ test('a double tap starts one session', async () => {
   await advanceTime(10_000);
 
   expect(services.camera.requestTimesMs).toHaveLength(4);
+});
+
+describe('a press after the last cut keeps the cuts', () => {
+  const shootOnlyCut = async () => {
+    const services = await openCamera({
+      settings: { captureMode: 'manual', lastLayoutId: 'square' },
+    });
+    await pressButton('Shutter');
+    return { services, shots: getShots() };
+  };
+
+  test('when it arrives before Review has rendered', async () => {
+    const { services, shots } = await shootOnlyCut();
+
+    await act(async () => {
+      jest.advanceTimersByTime(500);
+      await pressShutter(services);
+    });
+
+    expect(getShots()).toEqual(shots);
+    expect(screen).toHavePathname('/review');
+  });
+
+  test('when the finger lifts after Review has rendered', async () => {
+    const { services, shots } = await shootOnlyCut();
+    await advanceTime(500);
+
+    await act(() => pressShutter(services));
+
+    expect(getShots()).toEqual(shots);
+  });
+});
+
+test('the session ends when Review opens', async () => {
+  await openCamera({ settings: { lastLayoutId: 'square' } });
+  await pressButton('Shutter');
+  await advanceTime(3000);
+
+  await advanceTime(500);
+
+  expect(getPhase()).toBeUndefined();
 });
 
 test('a volume key starts an auto session and then does nothing', async () => {

@@ -77,6 +77,8 @@ export const pressShutter = async (services: Services): Promise<void> => {
     dispatchPress(pressMs);
     return;
   }
+  // A finger can lift after another screen has covered the Camera, and that screen uses the draft.
+  if (!getCameraController()) return;
   await runStartOnce(async () => {
     if (await isStorageLow(services)) {
       const freeByteCount = (await getFreeByteCount(services)) ?? 0;

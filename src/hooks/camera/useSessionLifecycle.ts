@@ -54,11 +54,16 @@ export const useSessionLifecycle = (): void => {
   }, [isInterrupted]);
 
   useEffect(() => {
-    if (!isFinished) return undefined;
+    if (!isFinished || !isFocused) return undefined;
+    let isReviewRequested = false;
     const timer = setTimeout(() => {
+      isReviewRequested = true;
       router.push('/review');
-      endSession();
     }, REVIEW_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isFinished]);
+    return () => {
+      clearTimeout(timer);
+      // The session lasts until Review has the focus. Without one, a press would replace the draft.
+      if (isReviewRequested) endSession();
+    };
+  }, [isFinished, isFocused]);
 };
