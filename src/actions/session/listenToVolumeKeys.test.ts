@@ -27,7 +27,7 @@ const sendKeyEvents = async (volume, { count, intervalMs, direction = 1 }) => {
 };
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => stopListening());
+afterEach(() => stopListening?.());
 
 test.each([
   ['up at volume 1.0', 1, 1],
@@ -78,6 +78,17 @@ test('the volume HUD is hidden only while listening', async () => {
   await stopListening();
 
   expect(volume.setVolumeHudVisible.mock.calls).toEqual([[false], [true]]);
+});
+
+test('the volume HUD returns when the volume cannot be restored', async () => {
+  const volume = createTestVolume(1);
+  volume.setVolume.mockRejectedValue(new Error('Refused'));
+
+  await expect(
+    listenToVolumeKeys({ volume }, jest.fn(), new AbortController().signal),
+  ).rejects.toThrow('Refused');
+
+  expect(volume.setVolumeHudVisible).toHaveBeenLastCalledWith(true);
 });
 
 test('raising a volume of 0 mutes the app', async () => {

@@ -83,8 +83,9 @@ export const listenToVolumeKeys = (
       );
     } finally {
       useVolumeStore.setState({ isMuted: false });
-      await volume.setVolume(originalVolume);
-      // Last, because setting the volume hides the HUD again on iOS.
-      await volume.setVolumeHudVisible(true);
+      await volume
+        .setVolume(originalVolume)
+        // Last, because setting the volume hides the HUD again on iOS.
+        .finally(() => volume.setVolumeHudVisible(true));
     }
   });

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { listenToVolumeKeys } from '@/actions/session/listenToVolumeKeys';
+import { startAbortableTask } from '@/helpers/startAbortableTask';
 import { i18n } from '@/i18n/i18n';
 import { showToast } from '@/stores/toast.store';
 
@@ -13,10 +14,9 @@ export const useVolumeKey = (isEnabled: boolean, onPress: () => void): void => {
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    const controller = new AbortController();
-    listenToVolumeKeys(services, () => handlePress(), controller.signal).catch(
+    return startAbortableTask(
+      (signal) => listenToVolumeKeys(services, () => handlePress(), signal),
       () => showToast('error', i18n.t('camera.volumeKeysFailed')),
     );
-    return () => controller.abort();
   }, [services, isEnabled]);
 };
