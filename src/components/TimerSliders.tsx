@@ -8,32 +8,47 @@ import { useSettingsStore } from '@/stores/settings.store';
 
 import { SliderRow } from './SliderRow';
 
-/** The lead-in and interval settings, for Settings and the Camera's timer sheet. */
-export const TimerSliders = (): ReactElement => {
+const SLIDERS = {
+  leadInSec: {
+    icon: 'timer-sand',
+    labelKey: 'timer.leadIn',
+    range: LEAD_IN_RANGE_SEC,
+  },
+  intervalSec: {
+    icon: 'timer-outline',
+    labelKey: 'timer.interval',
+    range: INTERVAL_RANGE_SEC,
+  },
+} as const;
+
+interface Props {
+  settingName: keyof typeof SLIDERS;
+}
+
+const TimerSlider = ({ settingName }: Props): ReactElement => {
   const { t } = useTranslation();
   const services = useServices();
-  const leadInSec = useSettingsStore((settings) => settings.leadInSec);
-  const intervalSec = useSettingsStore((settings) => settings.intervalSec);
+  const value = useSettingsStore((settings) => settings[settingName]);
+  const { icon, labelKey, range } = SLIDERS[settingName];
   return (
-    <>
-      <SliderRow
-        icon="timer-sand"
-        label={t('timer.leadIn')}
-        value={leadInSec}
-        valueText={t('common.seconds', { value: leadInSec })}
-        {...LEAD_IN_RANGE_SEC}
-        step={1}
-        onChange={(value) => updateSettings(services, { leadInSec: value })}
-      />
-      <SliderRow
-        icon="timer-outline"
-        label={t('timer.interval')}
-        value={intervalSec}
-        valueText={t('common.seconds', { value: intervalSec })}
-        {...INTERVAL_RANGE_SEC}
-        step={1}
-        onChange={(value) => updateSettings(services, { intervalSec: value })}
-      />
-    </>
+    <SliderRow
+      icon={icon}
+      label={t(labelKey)}
+      value={value}
+      valueText={t('common.seconds', { value })}
+      {...range}
+      step={1}
+      onChange={(durationSec) =>
+        updateSettings(services, { [settingName]: durationSec })
+      }
+    />
   );
 };
+
+/** The lead-in and interval settings, for Settings and the Camera's timer sheet. */
+export const TimerSliders = (): ReactElement => (
+  <>
+    <TimerSlider settingName="leadInSec" />
+    <TimerSlider settingName="intervalSec" />
+  </>
+);

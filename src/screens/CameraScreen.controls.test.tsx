@@ -53,6 +53,17 @@ test('the timer sheet changes the lead-in', async () => {
   expect(screen.getByText('4 s · 2 s')).toBeOnTheScreen();
 });
 
+test('a lead-in step does not render the rest of the timer sheet again', async () => {
+  await openCamera();
+  await pressButton(/^Timer/);
+  const { props } = screen.getByRole('button', { name: 'Done' });
+
+  adjustSlider('Lead-in', 'increment');
+  await advanceTime(0);
+
+  expect(screen.getByRole('button', { name: 'Done' }).props).toBe(props);
+});
+
 test('the timer sheet adds extra shots', async () => {
   await openCamera();
   await pressButton(/^Timer/);
@@ -71,6 +82,20 @@ test.each([
   adjustSlider(name, 'increment');
 
   expect(services.camera.getPreviewProps()).toMatchObject(expectedProps);
+});
+
+test('a zoom step renders neither the gestures nor the other slider again', async () => {
+  await openCamera();
+  const getRenderedProps = () => [
+    screen.getByTestId('camera-image').props,
+    screen.getByRole('adjustable', { name: 'Exposure' }).props,
+  ];
+  const [imageProps, exposureProps] = getRenderedProps();
+
+  adjustSlider('Zoom', 'increment');
+
+  expect(getRenderedProps()[0]).toBe(imageProps);
+  expect(getRenderedProps()[1]).toBe(exposureProps);
 });
 
 test('a pinch zooms no further than the camera can', async () => {
@@ -198,6 +223,19 @@ describe('during a session', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('2');
     expect(getRenderedProps()[0]).toBe(previewProps);
     expect(getRenderedProps()[1]).toBe(cancelProps);
+  });
+
+  test('a cut does not render the slots of the other cuts again', async () => {
+    await openCamera();
+    await pressButton('Shutter');
+    await reportLayout();
+    await advanceTime(3000);
+    const { props } = screen.getByLabelText('Cut 1, taken');
+
+    await advanceTime(2000);
+
+    expect(screen.getByLabelText('Cut 2, taken')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Cut 1, taken').props).toBe(props);
   });
 
   test('pose ideas show a new prompt for each cut', async () => {

@@ -36,7 +36,8 @@ export const SettingsScreen = (): ReactElement => {
   const { t } = useTranslation();
   const router = useRouter();
   const services = useServices();
-  const settings = useSettingsStore();
+  const isSoundOn = useSettingsStore((settings) => settings.sound);
+  const isVibrationOn = useSettingsStore((settings) => settings.vibration);
   const language = useAppLanguage();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 
@@ -49,13 +50,13 @@ export const SettingsScreen = (): ReactElement => {
         <SwitchRow
           icon="volume-high"
           label={t('settings.sounds')}
-          value={settings.sound}
+          value={isSoundOn}
           onChange={(sound) => updateSettings(services, { sound })}
         />
         <SwitchRow
           icon="vibrate"
           label={t('settings.vibration')}
-          value={settings.vibration}
+          value={isVibrationOn}
           onChange={(vibration) => updateSettings(services, { vibration })}
         />
       </Card>

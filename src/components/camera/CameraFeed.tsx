@@ -1,23 +1,18 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clamp } from '@/helpers/clamp';
 import type { Point, Rect } from '@/helpers/rect';
-import { useLighting } from '@/hooks/camera/useLighting';
-import { useAppStatus } from '@/hooks/useAppStatus';
-import { useServices } from '@/hooks/useServices';
 import {
   getCameraController,
-  setCameraStatus,
   setZoom,
   useCameraStore,
 } from '@/stores/camera.store';
-import { useSettingsStore } from '@/stores/settings.store';
 
 import { FocusReticle } from './FocusReticle';
 import { getAbsoluteStyle } from './getAbsoluteStyle';
+import { LiveImage } from './LiveImage';
 
 const multiplyZoom = (factor: number): void => {
   const { zoom, capabilities } = useCameraStore.getState();
@@ -31,17 +26,7 @@ interface Props {
 
 /** The live image, with pinch to zoom and tap to focus. */
 export const CameraFeed = ({ previewRect }: Props): ReactElement => {
-  const { CameraPreview } = useServices().camera;
-  const isFocused = useIsFocused();
-  const isInBackground = useAppStatus() === 'background';
-  const facing = useSettingsStore((settings) => settings.cameraFacing);
-  const mirrorFront = useSettingsStore((settings) => settings.mirrorFront);
-  const zoom = useCameraStore((state) => state.zoom);
-  const exposure = useCameraStore((state) => state.exposure);
-  const { isTorchOn } = useLighting();
   const [focusPoint, setFocusPoint] = useState<Point | null>(null);
-
-  useEffect(() => () => setCameraStatus({ type: 'starting' }), []);
 
   const handleTap = ({ x, y }: Point): void => {
     const controller = getCameraController();
@@ -67,15 +52,7 @@ export const CameraFeed = ({ previewRect }: Props): ReactElement => {
           previewRect ? getAbsoluteStyle(previewRect) : StyleSheet.absoluteFill
         }
       >
-        <CameraPreview
-          isActive={isFocused && !isInBackground}
-          facing={facing}
-          mirrorFront={mirrorFront}
-          zoom={zoom}
-          exposure={exposure}
-          isTorchOn={isTorchOn}
-          onStatusChange={setCameraStatus}
-        />
+        <LiveImage />
         {focusPoint && (
           <FocusReticle
             key={`${focusPoint.x},${focusPoint.y}`}

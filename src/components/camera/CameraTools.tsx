@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { updateSettings } from '@/actions/updateSettings';
-import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
-import { useIsNarrow } from '@/hooks/camera/useIsNarrow';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { useCameraStore } from '@/stores/camera.store';
 import { useSettingsStore } from '@/stores/settings.store';
 
 import { FlashButton } from './FlashButton';
+import { TimerButton } from './TimerButton';
 import { TimerSheet } from './TimerSheet';
 
 /** The tools between sessions: a bar in portrait, and a rail in landscape. */
@@ -20,18 +19,12 @@ export const CameraTools = (): ReactElement => {
   const { t } = useTranslation();
   const services = useServices();
   const isLandscape = useIsLandscape();
-  const isNarrow = useIsNarrow();
-  const { leadInSec, intervalSec, mirrorFront } = useSettingsStore();
+  const mirrorFront = useSettingsStore((settings) => settings.mirrorFront);
   const isFrontCamera = useCameraStore(
     ({ capabilities }) => capabilities?.facing === 'front',
   );
   const [isTimerOpen, setIsTimerOpen] = useState(false);
 
-  const timerLabel = t('camera.options.summaryLabel', {
-    leadInSec,
-    intervalSec,
-  });
-  const openTimer = (): void => setIsTimerOpen(true);
   const groupClass = isLandscape ? 'flex-col gap-3' : 'flex-row gap-1.5';
 
   return (
@@ -53,20 +46,7 @@ export const CameraTools = (): ReactElement => {
           />
         )}
       </View>
-      {isLandscape ? (
-        <IconButton
-          icon="timer-outline"
-          label={timerLabel}
-          onPress={openTimer}
-        />
-      ) : (
-        <Chip
-          icon={isNarrow ? undefined : 'timer-outline'}
-          label={t('camera.options.summary', { leadInSec, intervalSec })}
-          accessibilityLabel={timerLabel}
-          onPress={openTimer}
-        />
-      )}
+      <TimerButton onPress={() => setIsTimerOpen(true)} />
       <View className={groupClass}>
         <IconButton
           icon="lightbulb-outline"

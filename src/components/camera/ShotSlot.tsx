@@ -1,4 +1,5 @@
 import {
+  memo,
   type ReactElement,
   type RefObject,
   useEffect,
@@ -14,30 +15,32 @@ import { AppText } from '@/components/AppText';
 import { CutThumbnail } from '@/components/CutThumbnail';
 import { Icon } from '@/components/Icon';
 import type { Rect, Size } from '@/helpers/rect';
-import type { CellSource } from '@/models/cellSource';
+import { getShotSource, type Shot } from '@/models/draft';
 
 import { CUT_TRANSITION_DURATION_MS, CutTransition } from './CutTransition';
 
-interface Props {
+interface Props extends Size {
   number: number;
+  draftId: string;
   /** Null until the shot is taken and written. */
-  source: CellSource | null;
-  size: Size;
+  shot: Shot | null;
   isCurrent: boolean;
   /** The viewfinder's crop outline, where a new cut's transition starts. */
   cropRef?: RefObject<View | null>;
 }
 
-export const ShotSlot = ({
+export const ShotSlot = memo(function ShotSlot({
   number,
-  source,
-  size,
+  draftId,
+  shot,
   isCurrent,
   cropRef,
-}: Props): ReactElement => {
+  ...size
+}: Props): ReactElement {
   const { t } = useTranslation();
   const slotRef = useRef<View>(null);
   const isMotionReduced = useReducedMotion();
+  const source = shot && getShotSource(draftId, shot);
   const path = source?.path;
   const [initialPath] = useState(path);
   const [transitionStartRect, setTransitionStartRect] = useState<Rect | null>(
@@ -116,4 +119,4 @@ export const ShotSlot = ({
       )}
     </View>
   );
-};
+});

@@ -9,7 +9,6 @@ import {
   computeSlotSize,
   computeVisibleSlotCount,
 } from '@/models/camera/slotSize';
-import { getShotSource } from '@/models/draft';
 import { LAYOUTS } from '@/models/layout';
 import { useDraftStore } from '@/stores/draft.store';
 import { useSessionStore } from '@/stores/session.store';
@@ -66,8 +65,9 @@ const SlotGrid = ({
         <ShotSlot
           key={index}
           number={index + 1}
-          source={shot && getShotSource(draft.id, shot)}
-          size={slotSize}
+          draftId={draft.id}
+          shot={shot}
+          {...slotSize}
           isCurrent={index === currentIndex}
           cropRef={cropRef}
         />

@@ -47,17 +47,53 @@ interface Props {
   isCompact: boolean;
 }
 
+const ZoomSlider = ({
+  isCompact,
+  maxZoom,
+}: Props & { maxZoom: number }): ReactElement => {
+  const { t } = useTranslation();
+  const zoom = useCameraStore((state) => state.zoom);
+  return (
+    <OverlaySlider
+      icon="magnify"
+      isCompact={isCompact}
+      label={t('camera.zoom')}
+      value={zoom}
+      valueText={t('camera.zoomValue', { value: zoom })}
+      min={1}
+      max={maxZoom}
+      onChange={setZoom}
+    />
+  );
+};
+
+const ExposureSlider = ({ isCompact }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const exposure = useCameraStore((state) => state.exposure);
+  const valueKey =
+    exposure > 0 ? 'camera.exposureValuePositive' : 'camera.exposureValue';
+  return (
+    <OverlaySlider
+      icon="white-balance-sunny"
+      isCompact={isCompact}
+      label={t('camera.exposure')}
+      value={exposure}
+      valueText={t(valueKey, { value: exposure })}
+      min={-1}
+      max={1}
+      onChange={setExposure}
+    />
+  );
+};
+
 export const ViewfinderSliders = ({
   isCompact,
 }: Props): ReactElement | null => {
-  const { t } = useTranslation();
-  const { status, zoom, exposure } = useCameraStore();
+  const status = useCameraStore((state) => state.status);
   if (status.type !== 'running') return null;
   const { maxZoom, hasExposure } = status.controller.capabilities;
   if (maxZoom === 1 && !hasExposure) return null;
 
-  const exposureKey =
-    exposure > 0 ? 'camera.exposureValuePositive' : 'camera.exposureValue';
   return (
     <View className="items-center px-3 pb-1 pt-5">
       <LinearGradient
@@ -68,30 +104,8 @@ export const ViewfinderSliders = ({
       <View
         className={`w-full max-w-content gap-x-4 ${isCompact ? 'flex-row' : 'flex-col'}`}
       >
-        {maxZoom > 1 && (
-          <OverlaySlider
-            icon="magnify"
-            isCompact={isCompact}
-            label={t('camera.zoom')}
-            value={zoom}
-            valueText={t('camera.zoomValue', { value: zoom })}
-            min={1}
-            max={maxZoom}
-            onChange={setZoom}
-          />
-        )}
-        {hasExposure && (
-          <OverlaySlider
-            icon="white-balance-sunny"
-            isCompact={isCompact}
-            label={t('camera.exposure')}
-            value={exposure}
-            valueText={t(exposureKey, { value: exposure })}
-            min={-1}
-            max={1}
-            onChange={setExposure}
-          />
-        )}
+        {maxZoom > 1 && <ZoomSlider isCompact={isCompact} maxZoom={maxZoom} />}
+        {hasExposure && <ExposureSlider isCompact={isCompact} />}
       </View>
     </View>
   );

@@ -15,14 +15,15 @@ import { SwitchRow } from '../SwitchRow';
 export const PhotoSettingsCard = (): ReactElement => {
   const { t } = useTranslation();
   const services = useServices();
-  const settings = useSettingsStore();
+  const exportScale = useSettingsStore((settings) => settings.exportScale);
+  const selectedFormat = useSettingsStore((settings) => settings.format);
   return (
     <Card title={t('settings.photos')}>
       <QualityRow />
       <SwitchRow
         icon="arrow-expand-all"
         label={t('settings.doubleExport')}
-        value={settings.exportScale === 2}
+        value={exportScale === 2}
         onChange={(isOn) =>
           updateSettings(services, { exportScale: isOn ? 2 : 1 })
         }
@@ -32,7 +33,7 @@ export const PhotoSettingsCard = (): ReactElement => {
           label={t('settings.format')}
           options={IMAGE_FORMATS}
           getOptionLabel={(format) => format.toUpperCase()}
-          value={settings.format}
+          value={selectedFormat}
           onChange={(format) => updateSettings(services, { format })}
         />
       </Row>
