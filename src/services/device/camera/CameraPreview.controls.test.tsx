@@ -1,14 +1,16 @@
 import '@test/device/mockFileSystem';
 
 import {
+  createPreview,
   emitEvent,
+  getCamera,
   getStatus,
   renderPreview,
   startPreview,
 } from '@test/device/cameraPreviewSupport';
 import { flushPromises } from '@test/device/platform';
 import { nativeMethods, photoOutput } from '@test/device/visionCameraMock';
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 jest.mock('react-native-vision-camera', () =>
   require('@test/device/visionCameraMock'),
@@ -26,6 +28,18 @@ describe('controls', () => {
 
     expect(nativeMethods.setZoom).toHaveBeenCalledWith(4);
     expect(nativeMethods.setExposureBias).toHaveBeenCalledWith(-2);
+  });
+
+  it('change no prop of the native view', async () => {
+    await startPreview();
+    const { props } = getCamera();
+
+    screen.rerender(createPreview({ zoom: 2, exposure: 1 }));
+
+    const changedNames = Object.keys(props).filter(
+      (name) => getCamera().props[name] !== props[name],
+    );
+    expect(changedNames).toEqual([]);
   });
 
   it('are applied again after a restart', async () => {

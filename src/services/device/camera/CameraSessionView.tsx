@@ -1,7 +1,9 @@
 import {
   type ReactElement,
+  useCallback,
   useEffect,
   useEffectEvent,
+  useMemo,
   useReducer,
   useRef,
   useState,
@@ -67,7 +69,19 @@ export const CameraSessionView = ({
   const isPreviewFlipped =
     isOsBelow('android', 33) && device.position === 'front' && !isMirrored;
 
-  const handleStarted = (): void => {
+  // Every prop of `Camera` is stable, so that a zoom or exposure step does not render it. Each of
+  // its renders sets the orientation of the native outputs again.
+  const outputs = useMemo(() => [photoOutput], [photoOutput]);
+  const stateListeners = useMemo(
+    () => ({
+      onStopped: () => dispatch('stopped'),
+      onInterruptionStarted: () => dispatch('interruptionStarted'),
+      onInterruptionEnded: () => dispatch('interruptionEnded'),
+      onError: () => dispatch('error'),
+    }),
+    [],
+  );
+  const handleStarted = useCallback((): void => {
     const camera = cameraRef.current;
     const nativeController = camera?.controller;
     if (camera && nativeController && !controllers) {
@@ -84,7 +98,7 @@ export const CameraSessionView = ({
       setControllers({ nativeController, controller });
     }
     dispatch('started');
-  };
+  }, [controllers, photoOutput, canSwitchFacing, isPreviewFlipped]);
 
   const statusType = getStatusType(state, isActive);
   const reportStatus = useEffectEvent(onStatusChange);
@@ -116,7 +130,7 @@ export const CameraSessionView = ({
         ref={cameraRef}
         style={StyleSheet.absoluteFill}
         device={device}
-        outputs={[photoOutput]}
+        outputs={outputs}
         isActive={isActive}
         mirrorMode={isMirrored ? 'on' : 'off'}
         // The default follows the accelerometer, even while the interface is locked.
@@ -125,10 +139,7 @@ export const CameraSessionView = ({
         // Android's default, a SurfaceView, ignores transforms and rounded corners.
         implementationMode="compatible"
         onStarted={handleStarted}
-        onStopped={() => dispatch('stopped')}
-        onInterruptionStarted={() => dispatch('interruptionStarted')}
-        onInterruptionEnded={() => dispatch('interruptionEnded')}
-        onError={() => dispatch('error')}
+        {...stateListeners}
       />
     </View>
   );
