@@ -7,15 +7,9 @@ interface Props {
   /** A section heading above the card. */
   title?: string;
   children: ReactNode;
-  /** Classes of the card's surface, such as extra padding. */
-  className?: string;
 }
 
-export const Card = ({
-  title,
-  children,
-  className = '',
-}: Props): ReactElement => (
+export const Card = ({ title, children }: Props): ReactElement => (
   <View className="gap-2">
     {title !== undefined && (
       <AppText
@@ -28,8 +22,6 @@ export const Card = ({
         {title}
       </AppText>
     )}
-    <View className={`rounded-card bg-surface px-4 py-1 ${className}`}>
-      {children}
-    </View>
+    <View className="rounded-card bg-surface px-4 py-1">{children}</View>
   </View>
 );

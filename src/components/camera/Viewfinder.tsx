@@ -9,6 +9,7 @@ import { useElementSize } from '@/hooks/useElementSize';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import {
   computeViewfinderGeometry,
+  DEFAULT_ASPECT_RATIO,
   getPhotoProportions,
 } from '@/models/camera/viewfinderGeometry';
 import { LAYOUTS } from '@/models/layout';
@@ -24,8 +25,6 @@ import { ViewfinderOutline } from './ViewfinderOutline';
 import { ViewfinderSliders } from './ViewfinderSliders';
 import { WaitingHint } from './WaitingHint';
 
-/** Assumed until the camera reports its own. */
-const DEFAULT_ASPECT_RATIO = 4 / 3;
 const MIN_REGULAR_HEIGHT = 420;
 
 interface Props {

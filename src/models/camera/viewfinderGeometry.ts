@@ -2,6 +2,9 @@ import { computeContainedRect, type Rect, type Size } from '@/helpers/rect';
 
 import { computeCropRect, DEFAULT_CROP } from '../crop';
 
+/** Long edge over short edge of the photo that the app requests. Assumed until a camera reports its own. */
+export const DEFAULT_ASPECT_RATIO = 4 / 3;
+
 /** Lengths are points, and both rectangles are relative to the viewfinder. */
 export interface ViewfinderGeometry {
   /** The viewfinder is as wide as its area, but never taller than the camera image. */

@@ -2,12 +2,12 @@ import { Platform } from 'react-native';
 import type { CameraDevice, Size } from 'react-native-vision-camera';
 
 import { clamp } from '@/helpers/clamp';
+import { DEFAULT_ASPECT_RATIO } from '@/models/camera/viewfinderGeometry';
 
 /** iOS offers about ±8 EV, but beyond ±2 a face is lost. */
 const IOS_EXPOSURE_RANGE_EV = 2;
 /** Cameras offer digital zoom of 100× and more, which leaves too few pixels for a cut. */
 const MAX_USEFUL_ZOOM = 5;
-const DEFAULT_ASPECT_RATIO = 4 / 3;
 
 /** Maps `exposure` (-1 to 1) to EV on iOS, and to a whole compensation index on Android. */
 export const computeExposureBias = (
