@@ -5,7 +5,7 @@ import type { Rect } from '@/helpers/rect';
 /** Positions a view on `rect`, whose unit is `scale` points long. */
 export const getRectStyle = (
   { x, y, width, height }: Rect,
-  scale: number,
+  scale = 1,
 ): ViewStyle => ({
   position: 'absolute',
   left: x * scale,

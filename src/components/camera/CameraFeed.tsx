@@ -10,8 +10,8 @@ import {
   useCameraStore,
 } from '@/stores/camera.store';
 
+import { getRectStyle } from '../getRectStyle';
 import { FocusReticle } from './FocusReticle';
-import { getAbsoluteStyle } from './getAbsoluteStyle';
 import { LiveImage } from './LiveImage';
 
 const multiplyZoom = (factor: number): void => {
@@ -49,7 +49,7 @@ export const CameraFeed = ({ previewRect }: Props): ReactElement => {
         testID="camera-image"
         collapsable={false}
         style={
-          previewRect ? getAbsoluteStyle(previewRect) : StyleSheet.absoluteFill
+          previewRect ? getRectStyle(previewRect) : StyleSheet.absoluteFill
         }
       >
         <LiveImage />

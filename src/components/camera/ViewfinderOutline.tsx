@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Rect, Size } from '@/helpers/rect';
 
 import { CropMask } from '../CropMask';
-import { getAbsoluteStyle } from './getAbsoluteStyle';
+import { getRectStyle } from '../getRectStyle';
 
 interface Props {
   /** The size of the viewfinder. */
@@ -38,7 +38,7 @@ export const ViewfinderOutline = ({
         role="img"
         aria-label={t('camera.viewfinder')}
         className="rounded-md border-[1.5px] border-white/90"
-        style={getAbsoluteStyle(cropRect)}
+        style={getRectStyle(cropRect)}
       />
     </View>
   );
