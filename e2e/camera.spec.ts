@@ -7,6 +7,7 @@ import { LAYOUT_IDS, LAYOUTS } from '@/models/layout';
 import type { AppDriver } from './support/AppDriver';
 import { getButton, pressButton } from './support/buttons';
 import { readMeanColor } from './support/downloads';
+import { getSettledBox } from './support/getSettledBox';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
 
@@ -17,6 +18,11 @@ const getEventDetails = async (
 
 const expectReview = (page: Page) =>
   expect(getButton(page, 'Finish')).toBeVisible();
+
+const getOutline = (page: Page) => page.getByLabel('Viewfinder');
+
+/** The camera image fills the viewfinder until that is measured, and the outline then appears. */
+const waitForViewfinder = (page: Page) => getSettledBox(getOutline(page));
 
 /** Takes the only cut of a one-cut layout, and returns its file. */
 const shootSingleCut = async (page: Page, app: AppDriver): Promise<Buffer> => {
@@ -207,12 +213,13 @@ for (const [orientation, viewport] of Object.entries({
   }) => {
     await page.setViewportSize(viewport);
     await app.launch({ settings: { leadInSec: 0 } });
+    await waitForViewfinder(page);
     const outlines = [];
     for (const layoutId of LAYOUT_IDS) {
       const name = t(`layouts.${layoutId}`);
       await page.getByRole('radio', { name, exact: true }).check();
       const image = (await page.getByTestId('camera-image').boundingBox())!;
-      const outline = (await page.getByLabel('Viewfinder').boundingBox())!;
+      const outline = (await getOutline(page).boundingBox())!;
       outlines.push({ layoutId, image, outline });
     }
 
@@ -237,6 +244,7 @@ test('a tap on the viewfinder focuses at that point of the camera image', async 
 }) => {
   await app.launch();
   await expect(getButton(page, 'Shutter')).toBeEnabled();
+  await waitForViewfinder(page);
 
   await page
     .getByTestId('camera-image')

@@ -3,11 +3,13 @@ import { buildSticker } from '@test/buildSticker';
 import sharp from 'sharp';
 
 import { getButton, pressButton } from './support/buttons';
-import { getCut, saveStrip } from './support/editor';
+import { captureRect, getCut, saveStrip } from './support/editor';
+import { getSettledBox } from './support/getSettledBox';
 import { findRedCentroid } from './support/measureImages';
 import { expect, test } from './support/test';
 import { dragTouches, getCenter, offsetPoint } from './support/touches';
 import { t } from './support/translate';
+import { waitUntilDomIdle } from './support/waitUntilDomIdle';
 
 const HEART = buildSticker({ scale: 2 });
 
@@ -32,10 +34,8 @@ test.describe('stickers', () => {
     const start = await getCenter(getHeart(page));
     await dragTouches(page, [[start, offsetPoint(start, -40, 120)]]);
     await expect(getButton(page, t('editor.undo'))).toBeEnabled();
-    const firstCell = (await getCut(page, 1).boundingBox())!;
-    const shown = await findRedCentroid(
-      await page.screenshot({ scale: 'css' }),
-    );
+    const firstCell = await getSettledBox(getCut(page, 1));
+    const shown = await findRedCentroid(await captureRect(page));
 
     const { image } = await saveStrip(page, app);
 
@@ -95,6 +95,8 @@ test('the colour picker sets the colour of the exported frame', async ({
   await page
     .getByRole('radio', { name: t('editor.customFrame.styles.solid') })
     .click();
+  // A slider maps a tap to a value only after it has measured its width.
+  await waitUntilDomIdle(page);
 
   // The middle of the hue slider is cyan.
   await page.getByRole('slider', { name: t('editor.customFrame.hue') }).click();

@@ -1,3 +1,5 @@
+import { basename } from 'node:path';
+
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
@@ -8,6 +10,15 @@ import { expect, test } from './support/test';
 import { waitUntilDomIdle } from './support/waitUntilDomIdle';
 
 const getTiles = (page: Page): Locator => page.getByLabel(/, \d+ \w+ \d{4}/);
+
+/** Holds the tile until it is selected, because a busy page runs the long-press timer late. */
+const longPressTile = async (tile: Locator): Promise<void> => {
+  const { mouse } = tile.page();
+  await tile.hover();
+  await mouse.down();
+  await expect(tile).toHaveAttribute('aria-checked', 'true');
+  await mouse.up();
+};
 
 test('acceptance 6: an empty library shows "No strips yet"', async ({
   page,
@@ -28,7 +39,7 @@ test('acceptance 7: deleting all three strips empties the library and its storag
 }) => {
   await app.launch({ path: '/library', strips: 3 });
 
-  await getTiles(page).first().click({ delay: 700 });
+  await longPressTile(getTiles(page).first());
   await pressButton(page, 'Select all');
   await pressButton(page, 'Delete');
   await pressButton(
@@ -71,7 +82,7 @@ test('a long press selects the strip without opening it', async ({
 }) => {
   await app.launch({ path: '/library', strips: 1 });
 
-  await getTiles(page).click({ delay: 700 });
+  await longPressTile(getTiles(page));
 
   await expect(getTiles(page)).toBeChecked();
   await expect(page).toHaveURL('/library');
@@ -89,6 +100,7 @@ test('the grid mounts only the tiles near the screen among 5,000 strips', async 
 
   await expect(page.getByLabel(firstLabel!)).toHaveCount(0);
   await expect(getTiles(page).first()).toBeAttached();
+  await waitUntilDomIdle(page);
   expect(await getTiles(page).count()).toBeLessThan(60);
 });
 
@@ -103,6 +115,7 @@ test('the grid mounts no more tiles while the print sheet covers it', async ({
   await pressButton(page, 'Print');
 
   await expect(page.getByText('Sheet 1 of 38')).toBeVisible();
+  await waitUntilDomIdle(page, 3);
   expect(
     await page.getByRole('checkbox', { includeHidden: true }).count(),
   ).toBeLessThan(60);
@@ -167,14 +180,18 @@ for (const [timezoneId, utcOffset] of [
         pressButton(page, 'Share'),
       );
 
-      expect(files.map((file) => file.fileName)).toEqual([
+      // The browser can announce downloads in either order, but the events keep the app's.
+      const shareEvents = await app.getEvents('share');
+      expect(shareEvents.map(({ detail }) => basename(detail))).toEqual([
         'FourCut-2025-01-10-161204.jpg',
         'FourCut-2025-01-10-161204-2.jpg',
       ]);
-      expect(await sharp(files[1]!.data).metadata()).toMatchObject({
-        width: 600,
-        height: 1800,
-      });
+      for (const { data } of files) {
+        expect(await sharp(data).metadata()).toMatchObject({
+          width: 600,
+          height: 1800,
+        });
+      }
     });
   });
 }

@@ -2,11 +2,14 @@ import sharp from 'sharp';
 
 import { pressButton } from './support/buttons';
 import { captureDownload, captureDownloads } from './support/downloads';
+import {
+  getPrintPath,
+  getPrintSheet,
+  waitForPrintSheet,
+} from './support/print';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
 import { waitUntilDomIdle } from './support/waitUntilDomIdle';
-
-const THREE_STRIPS_PATH = '/print?ids=sample-1,sample-2,sample-3';
 
 test('acceptance 10: two strips selected in the Library make a 1200×1800 sheet at 300 dpi', async ({
   page,
@@ -33,7 +36,7 @@ test('several sheets are saved together, each under its own name', async ({
   page,
   app,
 }) => {
-  await app.launch({ path: THREE_STRIPS_PATH, strips: 3 });
+  await app.launch({ path: getPrintPath(3), strips: 3 });
   await page.getByRole('radio', { name: '2' }).click();
 
   const files = await captureDownloads(page, 2, () =>
@@ -44,11 +47,12 @@ test('several sheets are saved together, each under its own name', async ({
 });
 
 test('a swipe shows the next sheet', async ({ page, app }) => {
-  await app.launch({ path: THREE_STRIPS_PATH, strips: 3 });
+  await app.launch({ path: getPrintPath(3), strips: 3 });
   await page.getByRole('radio', { name: '2' }).click();
-  await page
-    .getByRole('img', { name: t('print.preview', { position: 1 }) })
-    .hover();
+  // The pager returns to the current sheet when it measures its content.
+  await waitForPrintSheet(page);
+  await waitUntilDomIdle(page, 3);
+  await getPrintSheet(page, 1).hover();
 
   await page.mouse.wheel(page.viewportSize()!.width, 0);
 
@@ -58,16 +62,15 @@ test('a swipe shows the next sheet', async ({ page, app }) => {
 });
 
 test('a rotation keeps the current sheet', async ({ page, app }) => {
-  await app.launch({ path: THREE_STRIPS_PATH, strips: 3 });
+  await app.launch({ path: getPrintPath(3), strips: 3 });
   await page.getByRole('radio', { name: '1' }).click();
   await page.getByRole('button', { name: t('print.next') }).click();
+  await expect(getPrintSheet(page, 2)).toBeInViewport();
 
   await page.setViewportSize({ width: 844, height: 390 });
   await waitUntilDomIdle(page);
 
-  await expect(
-    page.getByRole('img', { name: t('print.preview', { position: 2 }) }),
-  ).toBeInViewport();
+  await expect(getPrintSheet(page, 2)).toBeInViewport();
 });
 
 test('the picker mounts only the visible strips of a large library', async ({
@@ -79,5 +82,6 @@ test('the picker mounts only the visible strips of a large library', async ({
   await page.getByRole('button', { name: t('print.chooseStrips') }).click();
 
   await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await waitUntilDomIdle(page);
   expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
 });

@@ -3,13 +3,19 @@ import sharp from 'sharp';
 
 import type { AppDriver } from './support/AppDriver';
 import { captureDownload, readMeanColor } from './support/downloads';
+import { getSettledBox } from './support/getSettledBox';
 import { expect, test } from './support/test';
 import { dragTouches } from './support/touches';
 
 const getStrip = (page: Page, position: number): Locator =>
   page.getByRole('img', { name: `Strip ${position} of` });
 
-const getBox = async (locator: Locator) => (await locator.boundingBox())!;
+/** The pager ignores or resets input that precedes its measurement. Returns the strip's width. */
+const waitForPager = async (page: Page): Promise<number> =>
+  (await getSettledBox(getStrip(page, 1))).width;
+
+const pollStripWidth = (page: Page) =>
+  expect.poll(async () => (await getStrip(page, 1).boundingBox())?.width);
 
 test.describe('gestures', () => {
   test.use({ hasTouch: true });
@@ -19,7 +25,7 @@ test.describe('gestures', () => {
       path: '/viewer/sample-1',
       strips: [{}, { layoutId: 'polaroid' }],
     });
-    await getStrip(page, 1).waitFor();
+    await waitForPager(page);
 
     await dragTouches(page, [
       [
@@ -34,7 +40,7 @@ test.describe('gestures', () => {
 
   test('a pinch enlarges the strip', async ({ page, app }) => {
     await app.launch({ path: '/viewer/sample-1', strips: 1 });
-    const { width } = await getBox(getStrip(page, 1));
+    const width = await waitForPager(page);
 
     await dragTouches(page, [
       [
@@ -47,25 +53,22 @@ test.describe('gestures', () => {
       ],
     ]);
 
-    await expect
-      .poll(async () => (await getBox(getStrip(page, 1))).width)
-      .toBeGreaterThan(1.5 * width);
+    await pollStripWidth(page).toBeGreaterThan(1.5 * width);
   });
 
   test('a double tap enlarges the strip', async ({ page, app }) => {
     await app.launch({ path: '/viewer/sample-1', strips: 1 });
-    const { width } = await getBox(getStrip(page, 1));
+    const width = await waitForPager(page);
 
     await page.mouse.dblclick(195, 400);
 
-    await expect
-      .poll(async () => (await getBox(getStrip(page, 1))).width)
-      .toBeGreaterThan(3 * width);
+    await pollStripWidth(page).toBeGreaterThan(3 * width);
   });
 });
 
 test('Next strip pages without a gesture', async ({ page, app }) => {
   await app.launch({ path: '/viewer/sample-1', strips: 2 });
+  await waitForPager(page);
 
   await page.getByRole('button', { name: 'Next strip' }).click();
 

@@ -1,23 +1,13 @@
-import type { Page } from '@playwright/test';
-
+import { getPrintPath, waitForPrintSheet } from '../support/print';
 import type { Scenario } from '../support/scenario';
 import { t } from '../support/translate';
-
-const getPrintPath = (stripCount: number): string =>
-  `/print?ids=${Array.from({ length: stripCount }, (_, index) => `sample-${index + 1}`)}`;
-
-const waitForSheet = (page: Page, position = 1): Promise<void> =>
-  page
-    .getByRole('img', { name: t('print.preview', { position }) })
-    .and(page.locator(':not([aria-busy=true])'))
-    .waitFor();
 
 export const scenarios: Scenario[] = [
   {
     name: 'print-two-strips',
     path: getPrintPath(2),
     strips: [{}, { layoutId: 'strip4', frameId: 'black', filterId: 'mono' }],
-    prepare: ({ page }) => waitForSheet(page),
+    prepare: ({ page }) => waitForPrintSheet(page),
   },
   {
     name: 'print-several-sheets',
@@ -27,7 +17,7 @@ export const scenarios: Scenario[] = [
       await page.getByRole('radio', { name: '4' }).click();
       await page.getByRole('switch', { name: t('print.cutMarks') }).click();
       await page.getByRole('button', { name: t('print.next') }).click();
-      await waitForSheet(page, 2);
+      await waitForPrintSheet(page, 2);
     },
   },
   {

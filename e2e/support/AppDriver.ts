@@ -43,7 +43,11 @@ export class AppDriver {
     if (settings) await this.updateSettings(settings);
     if (strips) await this.callControl('seedStrips', strips);
     if (draft) await this.callControl('seedDraft', draft);
-    if (path) await this.navigate(path);
+    if (path) {
+      await this.navigate(path);
+      // The router updates the address after it has rendered the screen.
+      await this.page.waitForURL((url) => url.pathname === path.split('?')[0]);
+    }
   }
 
   /** Ends the process and launches the app again at `path`, as a deep link does. */

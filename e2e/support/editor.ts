@@ -7,6 +7,7 @@ import type { AppDriver } from './AppDriver';
 import { getButton, pressButton } from './buttons';
 import { readStrip } from './strips';
 import { t } from './translate';
+import { waitUntilDomIdle } from './waitUntilDomIdle';
 
 export const getCut = (page: Page, number: number): Locator =>
   getButton(page, t('editor.cut.adjust', { number }));
@@ -33,8 +34,11 @@ export const extractCell = (
     .png()
     .toBuffer();
 
-export const captureRect = (page: Page, clip: Rect): Promise<Buffer> =>
-  page.screenshot({ clip, scale: 'css' });
+/** Captures `clip`, or the whole page, in points, once the page has drawn its last change. */
+export const captureRect = async (page: Page, clip?: Rect): Promise<Buffer> => {
+  await waitUntilDomIdle(page);
+  return page.screenshot({ clip, scale: 'css' });
+};
 
 export const openEditAgain = async (page: Page): Promise<void> => {
   await pressButton(page, t('viewer.more'));

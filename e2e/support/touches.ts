@@ -2,8 +2,10 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Point } from '@/helpers/rect';
 
+import { getSettledBox } from './getSettledBox';
+
 export const getCenter = async (locator: Locator): Promise<Point> => {
-  const { x, y, width, height } = (await locator.boundingBox())!;
+  const { x, y, width, height } = await getSettledBox(locator);
   return { x: x + width / 2, y: y + height / 2 };
 };
 

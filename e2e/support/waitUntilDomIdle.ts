@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-/** Bounds the wait on a screen with an endless animation. */
-const IDLE_TIMEOUT_MS = 3000;
+/** Bounds the wait during a long animation. It counts frames, so that a slow machine waits longer. */
+const MAX_FRAME_COUNT = 180;
 
 /** Resolves once fonts and images have loaded and the DOM is unchanged for `idleFrameCount` frames. */
 export const waitUntilDomIdle = (
@@ -9,25 +9,27 @@ export const waitUntilDomIdle = (
   idleFrameCount = 8,
 ): Promise<void> =>
   page.evaluate(
-    async ([requiredFrameCount, timeoutMs]) => {
-      let frameCount = 0;
-      const observer = new MutationObserver(() => (frameCount = 0));
+    async ([requiredFrameCount, maxFrameCount]) => {
+      let unchangedFrameCount = 0;
+      const observer = new MutationObserver(() => (unchangedFrameCount = 0));
       observer.observe(document.body, {
         subtree: true,
         childList: true,
         attributes: true,
         characterData: true,
       });
-      const deadline = performance.now() + timeoutMs;
-      while (frameCount < requiredFrameCount && performance.now() < deadline) {
+      for (let frameCount = 0; frameCount < maxFrameCount; frameCount += 1) {
         await new Promise(requestAnimationFrame);
+        // react-native-web calls `onLayout` from a timeout, which a busy page runs frames later.
+        await new Promise((resolve) => setTimeout(resolve));
         await document.fonts.ready;
         const isImageLoading = [...document.images].some(
           (image) => !image.complete && image.checkVisibility(),
         );
-        frameCount = isImageLoading ? 0 : frameCount + 1;
+        unchangedFrameCount = isImageLoading ? 0 : unchangedFrameCount + 1;
+        if (unchangedFrameCount >= requiredFrameCount) break;
       }
       observer.disconnect();
     },
-    [idleFrameCount, IDLE_TIMEOUT_MS] as const,
+    [idleFrameCount, MAX_FRAME_COUNT] as const,
   );
