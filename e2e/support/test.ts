@@ -1,6 +1,7 @@
 import { expect, test as baseTest } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
+import { disableHistoryTraversal } from './disableHistoryTraversal';
 
 /** Notices from the browser and from dependencies. */
 const IGNORED_MESSAGES = [
@@ -31,6 +32,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     });
     // Leaves Metro's sockets unconnected, so that an edit does not reload the page during a test.
     await page.routeWebSocket(/\/(hot|message)$/, () => {});
+    await disableHistoryTraversal(page);
 
     await provideFixture(page);
 
