@@ -3,6 +3,7 @@ import JSZip from 'jszip';
 
 import { downloadBackup, pickBackup } from './support/backup';
 import { getButton, pressButton } from './support/buttons';
+import { installTimerFreeze } from './support/installTimerFreeze';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
 
@@ -36,6 +37,7 @@ test('acceptance 11: replace returns the deleted strips, their notes and the set
   page,
   app,
 }) => {
+  const freezeTimers = await installTimerFreeze(page);
   await app.launch({
     path: '/backup',
     strips: [{ note: 'Graduation day 🎓' }, { favourite: true }],
@@ -46,6 +48,7 @@ test('acceptance 11: replace returns the deleted strips, their notes and the set
   await deleteAllStrips(page);
   await app.updateSettings({ leadInSec: 1 });
   await app.navigate('/backup');
+  await freezeTimers();
 
   await pickBackup(page, original);
   await pressButton(page, t('backup.restore.replace'));

@@ -1,6 +1,7 @@
 import { decodeGif } from '@test/output/decodeGif';
 
 import { captureDownload } from './support/downloads';
+import { installTimerFreeze } from './support/installTimerFreeze';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
 
@@ -8,7 +9,9 @@ test('acceptance 9: a 4-cut strip at 500 ms saves a looping GIF of four frames',
   page,
   app,
 }) => {
+  const freezeTimers = await installTimerFreeze(page);
   await app.launch({ path: '/viewer/sample-1', strips: 1 });
+  await freezeTimers();
   await page.getByRole('button', { name: t('viewer.gif') }).click();
 
   const { data } = await captureDownload(page, () =>

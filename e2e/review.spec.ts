@@ -12,6 +12,7 @@ import {
 } from './support/downloads';
 import { drawQuadrantPhoto, QUADRANT_COLORS } from './support/photos';
 import { readStrip, STRIPS_DIRECTORY } from './support/strips';
+import { installTimerFreeze } from './support/installTimerFreeze';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
 
@@ -121,7 +122,9 @@ for (const { fileName, width, height } of [
     app,
   }) => {
     const data = await drawQuadrantPhoto(width, height).jpeg().toBuffer();
+    const freezeTimers = await installTimerFreeze(page);
     await app.launch({ settings: { lastLayoutId: 'square' } });
+    await freezeTimers();
 
     await importPhotos(page, [{ fileName, data }]);
 

@@ -4,7 +4,8 @@ import type { Page } from '@playwright/test';
 const MIN_FROZEN_DELAY_MS = 400;
 
 /**
- * Call it before the page loads. The returned function stops every long timeout from then on.
+ * Call it before the page loads. The returned function stops every long timeout from then on,
+ * so that a toast or a countdown stays on screen however late a test looks at it.
  * Playwright's clock does not fit, because it also stops the animation frames that layout needs.
  */
 export const installTimerFreeze = async (
