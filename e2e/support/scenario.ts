@@ -5,6 +5,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import type { AppDriver, LaunchOptions } from './AppDriver';
+import { installFixedDate } from './installFixedDate';
 import { installTimerFreeze } from './installTimerFreeze';
 import { waitUntilDomIdle } from './waitUntilDomIdle';
 
@@ -20,6 +21,9 @@ export interface Scenario extends LaunchOptions {
 
 export const SMALL_PHONE = { width: 320, height: 568 };
 
+/** The time selects the dates on screen and the pose idea. This weekday and month have long names. */
+const SCENARIO_DATE = new Date('2026-09-30T22:58:00+01:00');
+
 const SCENARIO_DIRECTORY = path.join(__dirname, '../screens');
 
 export const loadScenarios = (): Scenario[] => {
@@ -34,6 +38,7 @@ export const openScenario = async (
   scenario: Scenario,
   fixtures: { page: Page; app: AppDriver },
 ): Promise<void> => {
+  await installFixedDate(fixtures.page, SCENARIO_DATE);
   const freezeTimers = await installTimerFreeze(fixtures.page);
   await fixtures.app.launch(scenario);
   await scenario.prepare?.(fixtures);
