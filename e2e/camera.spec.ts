@@ -6,8 +6,8 @@ import { LAYOUT_IDS, LAYOUTS } from '@/models/layout';
 
 import type { AppDriver } from './support/AppDriver';
 import { getButton, pressButton } from './support/buttons';
-import { readMeanColor } from './support/downloads';
 import { getSettledBox } from './support/getSettledBox';
+import { readMeanColor } from './support/measureImages';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
 
@@ -59,7 +59,7 @@ test('acceptance 2: reshooting cut 3 takes one photo and returns to Review', asy
     path: '/review',
   });
 
-  await page.getByRole('button', { name: 'Reshoot cut 3' }).click();
+  await pressButton(page, 'Reshoot cut 3');
   await pressButton(page, 'Shutter');
 
   await expectReview(page);
@@ -187,18 +187,10 @@ for (const [cameraFacing, mirrorFront, expectedSide] of [
     const cut = await shootSingleCut(page, app);
 
     const halves = await sharp(cut).resize(2, 4, { fit: 'fill' }).toBuffer();
-    const [leftRed] = await readMeanColor(halves, {
-      left: 0,
-      top: 3,
-      width: 1,
-      height: 1,
-    });
-    const [rightRed] = await readMeanColor(halves, {
-      left: 1,
-      top: 3,
-      width: 1,
-      height: 1,
-    });
+    const readBottomColor = (left: number) =>
+      readMeanColor(halves, { left, top: 3, width: 1, height: 1 });
+    const [leftRed] = await readBottomColor(0);
+    const [rightRed] = await readBottomColor(1);
     expect(rightRed! > leftRed! ? 'right' : 'left').toBe(expectedSide);
   });
 }

@@ -1,3 +1,4 @@
+import { getButton } from './support/buttons';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
 
@@ -21,5 +22,5 @@ test('the panel of a desktop window controls the phone beside it', async ({
 test('panel=off gives the app the whole desktop window', async ({ page }) => {
   await page.goto('/?panel=off');
 
-  await expect(page.getByRole('button', { name: 'Shutter' })).toBeVisible();
+  await expect(getButton(page, 'Shutter')).toBeVisible();
 });

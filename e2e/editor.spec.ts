@@ -6,6 +6,7 @@ import { getButton, pressButton } from './support/buttons';
 import { captureRect, getCut, saveStrip } from './support/editor';
 import { getSettledBox } from './support/getSettledBox';
 import { findRedCentroid } from './support/measureImages';
+import { getCellRect } from './support/strips';
 import { expect, test } from './support/test';
 import { dragTouches, getCenter, offsetPoint } from './support/touches';
 import { t } from './support/translate';
@@ -34,21 +35,25 @@ test.describe('stickers', () => {
     const start = await getCenter(getHeart(page));
     await dragTouches(page, [[start, offsetPoint(start, -40, 120)]]);
     await expect(getButton(page, t('editor.undo'))).toBeEnabled();
-    const firstCell = await getSettledBox(getCut(page, 1));
-    const shown = await findRedCentroid(await captureRect(page));
+    const shownCell = await getSettledBox(getCut(page, 1));
+    const shownHeart = await findRedCentroid(await captureRect(page));
 
     const { image } = await saveStrip(page, app);
 
-    const exported = await findRedCentroid(image);
-    const pointsPerPixel = firstCell.width / 540;
+    const exportedHeart = await findRedCentroid(image);
+    const exportedCell = getCellRect(0);
+    const pointsPerPixel = shownCell.width / exportedCell.width;
     const exportedOnScreen = offsetPoint(
-      firstCell,
-      (exported.x - 30) * pointsPerPixel,
-      (exported.y - 30) * pointsPerPixel,
+      shownCell,
+      (exportedHeart.x - exportedCell.x) * pointsPerPixel,
+      (exportedHeart.y - exportedCell.y) * pointsPerPixel,
     );
-    expect(shown.y - start.y).toBeGreaterThan(90);
+    expect(shownHeart.y - start.y).toBeGreaterThan(90);
     expect(
-      Math.hypot(exportedOnScreen.x - shown.x, exportedOnScreen.y - shown.y),
+      Math.hypot(
+        exportedOnScreen.x - shownHeart.x,
+        exportedOnScreen.y - shownHeart.y,
+      ),
     ).toBeLessThan(1.5);
   });
 

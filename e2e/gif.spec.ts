@@ -1,5 +1,6 @@
 import { decodeGif } from '@test/output/decodeGif';
 
+import { getButton, pressButton } from './support/buttons';
 import { captureDownload } from './support/downloads';
 import { installTimerFreeze } from './support/installTimerFreeze';
 import { expect, test } from './support/test';
@@ -12,10 +13,10 @@ test('acceptance 9: a 4-cut strip at 500 ms saves a looping GIF of four frames',
   const freezeTimers = await installTimerFreeze(page);
   await app.launch({ path: '/viewer/sample-1', strips: 1 });
   await freezeTimers();
-  await page.getByRole('button', { name: t('viewer.gif') }).click();
+  await pressButton(page, t('viewer.gif'));
 
   const { data } = await captureDownload(page, () =>
-    page.getByRole('button', { name: t('gif.save') }).click(),
+    pressButton(page, t('gif.save')),
   );
 
   expect(await decodeGif(data)).toMatchObject({
@@ -37,7 +38,7 @@ test('a shared GIF plays back and forth once when the loop is off', async ({
   await page.getByRole('switch', { name: t('gif.backAndForth') }).click();
 
   const { data } = await captureDownload(page, () =>
-    page.getByRole('button', { name: t('common.share') }).click(),
+    pressButton(page, t('common.share')),
   );
 
   const gif = await decodeGif(data);
@@ -49,10 +50,10 @@ test('Cancel stops the encoding and saves nothing', async ({ page, app }) => {
   await app.launch({ strips: 1 });
   await app.addFault({ operation: 'read', effect: 'stall', target: 'cut-3' });
   await app.navigate('/gif/sample-1');
-  const saveButton = page.getByRole('button', { name: t('gif.save') });
+  const saveButton = getButton(page, t('gif.save'));
   await saveButton.click();
 
-  await page.getByRole('button', { name: t('common.cancel') }).click();
+  await pressButton(page, t('common.cancel'));
   await app.clearFaults();
 
   await expect(saveButton).not.toHaveAttribute('aria-busy', 'true');

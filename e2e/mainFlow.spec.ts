@@ -1,16 +1,13 @@
 import sharp from 'sharp';
 
 import { pressButton } from './support/buttons';
-import { captureDownload, readMeanColor } from './support/downloads';
+import { captureDownload } from './support/downloads';
 import { identifyPose } from './support/identifyPose';
+import { readMeanColor } from './support/measureImages';
+import { getCellRect } from './support/strips';
 import { expect, test } from './support/test';
 
-const STRIP_CELLS = [30, 430, 830, 1230].map((y) => ({
-  x: 30,
-  y,
-  width: 540,
-  height: 380,
-}));
+const CUT_INDEXES = [0, 1, 2, 3];
 const LEFT_MARGIN = { left: 8, top: 100, width: 14, height: 1400 };
 const FIRST_CUT = { left: 50, top: 50, width: 500, height: 340 };
 const CHERRY_FRAME_COLOR = [200, 40, 60];
@@ -46,10 +43,10 @@ test('one tap makes a strip that is shared as a file and survives a restart', as
 
   await test.step('it shows the four shots in order, mirrored', async () => {
     const poses = await Promise.all(
-      STRIP_CELLS.map((cell) => identifyPose(strip, cell)),
+      CUT_INDEXES.map((index) => identifyPose(strip, getCellRect(index))),
     );
     expect(poses).toEqual(
-      [0, 1, 2, 3].map((poseIndex) => ({ poseIndex, isMirrored: true })),
+      CUT_INDEXES.map((poseIndex) => ({ poseIndex, isMirrored: true })),
     );
   });
 

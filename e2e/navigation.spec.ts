@@ -1,4 +1,4 @@
-import { pressButton } from './support/buttons';
+import { getButton, pressButton } from './support/buttons';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
 
@@ -33,6 +33,6 @@ for (const path of DEEP_LINKS) {
 
     await pressButton(page, t('common.back'));
 
-    await expect(page.getByRole('button', { name: 'Shutter' })).toBeEnabled();
+    await expect(getButton(page, 'Shutter')).toBeEnabled();
   });
 }

@@ -17,11 +17,11 @@ test('acceptance 10: two strips selected in the Library make a 1200×1800 sheet 
 }) => {
   await app.launch({ path: '/library', strips: 2 });
   await pressButton(page, t('library.select'));
-  await page.getByRole('button', { name: t('library.selectAll') }).click();
-  await page.getByRole('button', { name: t('library.print') }).click();
+  await pressButton(page, t('library.selectAll'));
+  await pressButton(page, t('library.print'));
 
   const { data } = await captureDownload(page, () =>
-    page.getByRole('button', { name: t('print.saveOne') }).click(),
+    pressButton(page, t('print.saveOne')),
   );
 
   expect(await sharp(data).metadata()).toMatchObject({
@@ -40,7 +40,7 @@ test('several sheets are saved together, each under its own name', async ({
   await page.getByRole('radio', { name: '2' }).click();
 
   const files = await captureDownloads(page, 2, () =>
-    page.getByRole('button', { name: t('print.saveAll') }).click(),
+    pressButton(page, t('print.saveAll')),
   );
 
   expect(new Set(files.map(({ fileName }) => fileName)).size).toBe(2);
@@ -64,7 +64,7 @@ test('a swipe shows the next sheet', async ({ page, app }) => {
 test('a rotation keeps the current sheet', async ({ page, app }) => {
   await app.launch({ path: getPrintPath(3), strips: 3 });
   await page.getByRole('radio', { name: '1' }).click();
-  await page.getByRole('button', { name: t('print.next') }).click();
+  await pressButton(page, t('print.next'));
   await expect(getPrintSheet(page, 2)).toBeInViewport();
 
   await page.setViewportSize({ width: 844, height: 390 });
@@ -79,7 +79,7 @@ test('the picker mounts only the visible strips of a large library', async ({
 }) => {
   await app.launch({ path: '/print', strips: 300 });
 
-  await page.getByRole('button', { name: t('print.chooseStrips') }).click();
+  await pressButton(page, t('print.chooseStrips'));
 
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await waitUntilDomIdle(page);

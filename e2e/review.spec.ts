@@ -3,16 +3,16 @@ import sharp from 'sharp';
 
 import { DRAFTS_DIRECTORY } from '@/models/draft';
 
-import { pressButton } from './support/buttons';
-import {
-  captureDownload,
-  type DownloadedFile,
-  pickFiles,
-  readMeanColor,
-} from './support/downloads';
-import { drawQuadrantPhoto, QUADRANT_COLORS } from './support/photos';
-import { readStrip, STRIPS_DIRECTORY } from './support/strips';
+import { getButton, pressButton } from './support/buttons';
+import { captureDownload } from './support/downloads';
 import { installTimerFreeze } from './support/installTimerFreeze';
+import { readMeanColor } from './support/measureImages';
+import {
+  drawQuadrantPhoto,
+  importPhotos,
+  QUADRANT_COLORS,
+} from './support/photos';
+import { readStrip, STRIPS_DIRECTORY } from './support/strips';
 import { expect, test } from './support/test';
 import { t } from './support/translate';
 
@@ -27,9 +27,6 @@ const STORED_TRANSFORMS = [
   { orientation: 7, isFlopped: true, degrees: 90 },
   { orientation: 8, isFlopped: false, degrees: 90 },
 ];
-
-const importPhotos = (page: Page, files: DownloadedFile[]) =>
-  pickFiles(page, files, () => pressButton(page, t('common.importPhotos')));
 
 const saveAndShareStrip = async (page: Page) => {
   await pressButton(page, t('review.finish'));
@@ -131,9 +128,7 @@ for (const { fileName, width, height } of [
     await expect(
       page.getByText(t('import.lowResolution', { names: fileName })),
     ).toBeVisible();
-    await expect(
-      page.getByRole('button', { name: t('review.finish') }),
-    ).toBeEnabled();
+    await expect(getButton(page, t('review.finish'))).toBeEnabled();
   });
 }
 

@@ -2,8 +2,10 @@ import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import type { AppDriver } from './support/AppDriver';
-import { captureDownload, readMeanColor } from './support/downloads';
+import { pressButton } from './support/buttons';
+import { captureDownload } from './support/downloads';
 import { getSettledBox } from './support/getSettledBox';
+import { readMeanColor } from './support/measureImages';
 import { expect, test } from './support/test';
 import { dragTouches } from './support/touches';
 
@@ -70,7 +72,7 @@ test('Next strip pages without a gesture', async ({ page, app }) => {
   await app.launch({ path: '/viewer/sample-1', strips: 2 });
   await waitForPager(page);
 
-  await page.getByRole('button', { name: 'Next strip' }).click();
+  await pressButton(page, 'Next strip');
 
   await expect(getStrip(page, 2)).toBeInViewport({ ratio: 0.99 });
 });
@@ -119,9 +121,9 @@ test.describe('a just-saved strip', () => {
 
 test('a note is still there after a restart', async ({ page, app }) => {
   await app.launch({ path: '/viewer/sample-1', strips: 1 });
-  await page.getByRole('button', { name: 'Add a note' }).click();
+  await pressButton(page, 'Add a note');
   await page.getByRole('textbox', { name: 'Note' }).fill('First snow');
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
 
   await app.restart('/viewer/sample-1');
 
@@ -136,7 +138,7 @@ test('the story image centres the strip on a 1080×1920 background in its frame 
     path: '/viewer/sample-1',
     strips: [{ layoutId: 'strip4', frameId: 'cherry' }],
   });
-  await page.getByRole('button', { name: 'More' }).click();
+  await pressButton(page, 'More');
   await page.getByRole('button', { name: 'Story image' }).click();
   const sheet = page.getByRole('dialog', { name: 'Story image' });
   await expect(
@@ -144,7 +146,7 @@ test('the story image centres the strip on a 1080×1920 background in its frame 
   ).toBeVisible();
 
   const { fileName, data } = await captureDownload(page, () =>
-    sheet.getByRole('button', { name: 'Share' }).click(),
+    pressButton(sheet, 'Share'),
   );
 
   expect(fileName).toMatch(/^FourCut-Story-\d{4}-\d\d-\d\d-\d{6}\.jpg$/);

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import { getButton, pressButton } from './support/buttons';
 import { findChromium } from './support/findChromium';
 import { expect, test } from './support/test';
 
@@ -22,8 +23,8 @@ test('the preview takes its photos from the webcam when there is one', async ({
     settings: { lastLayoutId: 'square', leadInSec: 0 },
   });
 
-  await page.getByRole('button', { name: 'Shutter' }).click();
-  await page.getByRole('button', { name: 'Finish' }).waitFor();
+  await pressButton(page, 'Shutter');
+  await getButton(page, 'Finish').waitFor();
 
   const [shutter] = await app.getEvents('shutter');
   const photo = sharp(await app.readFile(shutter!.detail));

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { DraftSample } from '../../dev/samples/sampleTypes';
 import { pressButton } from '../support/buttons';
+import { getCut, openEditAgain } from '../support/editor';
 import type { Scenario } from '../support/scenario';
 import { t } from '../support/translate';
 
@@ -112,8 +113,7 @@ export const scenarios: Scenario[] = [
     name: 'editor-cut',
     path: '/editor',
     draft: { ...STRIP_DRAFT, filterId: 'warm' },
-    prepare: ({ page }) =>
-      pressButton(page, t('editor.cut.adjust', { number: 2 })),
+    prepare: ({ page }) => getCut(page, 2).click(),
   },
   {
     name: 'editor-saving',
@@ -141,9 +141,7 @@ export const scenarios: Scenario[] = [
     path: '/viewer/sample-1',
     strips: 1,
     prepare: async ({ page }) => {
-      await pressButton(page, t('viewer.more'));
-      await page.getByRole('button', { name: t('viewer.editAgain') }).click();
-      await page.getByRole('tablist').waitFor();
+      await openEditAgain(page);
       await pressButton(page, t('common.save'));
       await page.getByText(t('editor.save.choiceTitle')).waitFor();
     },

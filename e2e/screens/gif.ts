@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getButton, pressButton } from '../support/buttons';
 import type { Scenario } from '../support/scenario';
 import { t } from '../support/translate';
 
@@ -35,8 +36,8 @@ export const scenarios: Scenario[] = [
     },
     prepare: async ({ page }) => {
       await waitForFrames(page, 3);
-      await page.getByRole('button', { name: t('gif.save') }).click();
-      await page.getByRole('button', { name: t('common.cancel') }).waitFor();
+      await pressButton(page, t('gif.save'));
+      await getButton(page, t('common.cancel')).waitFor();
     },
   },
   {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from '../support/buttons';
+import { getButton, pressButton } from '../support/buttons';
 import type { Scenario } from '../support/scenario';
 import { STRIPS_DIRECTORY } from '../support/strips';
 import { t } from '../support/translate';
@@ -18,8 +18,7 @@ export const scenarios: Scenario[] = [
     name: 'library-grid',
     path: '/library',
     strips: 8,
-    prepare: ({ page }) =>
-      page.getByRole('button', { name: t('library.select') }).waitFor(),
+    prepare: ({ page }) => getButton(page, t('library.select')).waitFor(),
   },
   {
     name: 'library-selection',

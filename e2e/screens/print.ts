@@ -1,3 +1,4 @@
+import { getButton, pressButton } from '../support/buttons';
 import { getPrintPath, waitForPrintSheet } from '../support/print';
 import type { Scenario } from '../support/scenario';
 import { t } from '../support/translate';
@@ -16,7 +17,7 @@ export const scenarios: Scenario[] = [
     prepare: async ({ page }) => {
       await page.getByRole('radio', { name: '4' }).click();
       await page.getByRole('switch', { name: t('print.cutMarks') }).click();
-      await page.getByRole('button', { name: t('print.next') }).click();
+      await pressButton(page, t('print.next'));
       await waitForPrintSheet(page, 2);
     },
   },
@@ -25,7 +26,7 @@ export const scenarios: Scenario[] = [
     path: getPrintPath(2),
     strips: 5,
     prepare: async ({ page }) => {
-      await page.getByRole('button', { name: t('print.chooseStrips') }).click();
+      await pressButton(page, t('print.chooseStrips'));
       await page.getByRole('checkbox').first().waitFor();
     },
   },
@@ -39,7 +40,7 @@ export const scenarios: Scenario[] = [
         target: 'cut-',
       });
       await app.navigate(getPrintPath(1));
-      await page.getByRole('button', { name: t('print.remove') }).waitFor();
+      await getButton(page, t('print.remove')).waitFor();
     },
   },
   {

@@ -1,5 +1,5 @@
-import { pickFiles } from '../support/downloads';
-import { drawQuadrantPhoto } from '../support/photos';
+import { pressButton } from '../support/buttons';
+import { drawQuadrantPhoto, importPhotos } from '../support/photos';
 import type { Scenario } from '../support/scenario';
 import { t } from '../support/translate';
 
@@ -21,7 +21,7 @@ export const scenarios: Scenario[] = [
     path: '/review',
     draft: { stage: 'review', layoutId: 'polaroid' },
     prepare: async ({ page }) => {
-      await page.getByRole('button', { name: t('common.close') }).click();
+      await pressButton(page, t('common.close'));
       await page.getByRole('dialog').waitFor();
     },
   },
@@ -35,9 +35,7 @@ export const scenarios: Scenario[] = [
         effect: 'stall',
         target: 'drafts',
       });
-      await pickFiles(page, [{ fileName: 'IMG_0001.jpg', data }], () =>
-        page.getByRole('button', { name: t('common.importPhotos') }).click(),
-      );
+      await importPhotos(page, [{ fileName: 'IMG_0001.jpg', data }]);
       await page.getByText(t('import.progress')).waitFor();
     },
   },
@@ -50,9 +48,7 @@ export const scenarios: Scenario[] = [
         { fileName: 'IMG_0002.jpg', data },
         { fileName: 'IMG_0003.jpg', data: Buffer.from('not a photo') },
       ];
-      await pickFiles(page, files, () =>
-        page.getByRole('button', { name: t('common.importPhotos') }).click(),
-      );
+      await importPhotos(page, files);
       await page.getByText(t('import.tooFewTitle', { count: 2 })).waitFor();
     },
   },

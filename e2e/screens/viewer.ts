@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../support/buttons';
 import type { Scenario } from '../support/scenario';
 import { STRIPS_DIRECTORY } from '../support/strips';
 import { t } from '../support/translate';
@@ -8,7 +9,7 @@ const NOTE =
   'First snow, after the noodle place. We missed the last train and found a photo booth instead.';
 
 const openMenu = (page: Page): Promise<void> =>
-  page.getByRole('button', { name: t('viewer.more') }).click();
+  pressButton(page, t('viewer.more'));
 
 export const scenarios: Scenario[] = [
   {
@@ -22,8 +23,7 @@ export const scenarios: Scenario[] = [
     name: 'viewer-note-editor',
     path: '/viewer/sample-1',
     strips: [{ layoutId: 'grid4', frameId: 'black' }],
-    prepare: ({ page }) =>
-      page.getByRole('button', { name: t('note.add') }).click(),
+    prepare: ({ page }) => pressButton(page, t('note.add')),
   },
   {
     name: 'viewer-note-unsaved',
@@ -32,9 +32,9 @@ export const scenarios: Scenario[] = [
     truncatedText: /First snow/,
     prepare: async ({ page, app }) => {
       await app.addFault({ operation: 'write', effect: 'failAlways' });
-      await page.getByRole('button', { name: t('note.add') }).click();
+      await pressButton(page, t('note.add'));
       await page.getByRole('textbox').fill(NOTE);
-      await page.getByRole('button', { name: t('common.done') }).click();
+      await pressButton(page, t('common.done'));
       await page.getByText(t('note.unsaved')).waitFor();
     },
   },
@@ -74,7 +74,7 @@ export const scenarios: Scenario[] = [
     strips: 1,
     device: { isGalleryAllowed: false },
     prepare: async ({ page }) => {
-      await page.getByRole('button', { name: t('common.save') }).click();
+      await pressButton(page, t('common.save'));
       await page.getByRole('dialog').waitFor();
     },
   },

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { pressButton } from './buttons';
-import { captureDownload, type DownloadedFile, pickFiles } from './downloads';
+import { captureDownload, type DownloadedFile } from './downloads';
+import { pickFiles } from './pickFiles';
 import { t } from './translate';
 
 /** Creates a backup on the Backup screen and returns the shared zip. Its result sheet stays open. */

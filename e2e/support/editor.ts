@@ -5,7 +5,7 @@ import type { Rect } from '@/helpers/rect';
 
 import type { AppDriver } from './AppDriver';
 import { getButton, pressButton } from './buttons';
-import { readStrip } from './strips';
+import { getCellRect, readStrip } from './strips';
 import { t } from './translate';
 import { waitUntilDomIdle } from './waitUntilDomIdle';
 
@@ -24,15 +24,14 @@ export const saveStrip = async (
   return readStrip(app, new URL(page.url()).pathname.split('/').at(-1)!);
 };
 
-/** `cellIndex` is a cell of the default 4-cut strip at 1×. */
+/** `image` is the default 4-cut strip at 1×. */
 export const extractCell = (
   image: Buffer,
   cellIndex: number,
-): Promise<Buffer> =>
-  sharp(image)
-    .extract({ left: 30, top: 30 + 400 * cellIndex, width: 540, height: 380 })
-    .png()
-    .toBuffer();
+): Promise<Buffer> => {
+  const { x: left, y: top, width, height } = getCellRect(cellIndex);
+  return sharp(image).extract({ left, top, width, height }).png().toBuffer();
+};
 
 /** Captures `clip`, or the whole page, in points, once the page has drawn its last change. */
 export const captureRect = async (page: Page, clip?: Rect): Promise<Buffer> => {

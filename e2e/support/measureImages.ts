@@ -1,6 +1,16 @@
-import sharp from 'sharp';
+import sharp, { type Region } from 'sharp';
 
 import type { Point } from '@/helpers/rect';
+
+/** Returns the mean red, green and blue of `region`, each from 0 to 255. */
+export const readMeanColor = async (
+  image: Buffer,
+  region: Region,
+): Promise<number[]> => {
+  const regionImage = await sharp(image).extract(region).png().toBuffer();
+  const { channels } = await sharp(regionImage).stats();
+  return channels.slice(0, 3).map(({ mean }) => mean);
+};
 
 /** Returns the centroid of the strongly red pixels, in pixels of `image`. */
 export const findRedCentroid = async (image: Buffer): Promise<Point> => {
