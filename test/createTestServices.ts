@@ -5,6 +5,7 @@ import { createFontService } from '../dev/services/createFontService';
 import { createMemoryFileService } from '../dev/services/createMemoryFileService';
 import { createMemoryKeyValueService } from '../dev/services/createMemoryKeyValueService';
 import { createTestCamera } from './createTestCamera';
+import { createTestVolume } from './createTestVolume';
 
 const createSystemService = () => {
   const listeners = new Set();
@@ -25,13 +26,6 @@ const createSystemService = () => {
     },
   };
 };
-
-const createVolumeService = () => ({
-  getVolume: jest.fn(async () => 0.5),
-  setVolume: jest.fn(async () => {}),
-  setVolumeHudVisible: jest.fn(async () => {}),
-  addVolumeListener: jest.fn(() => jest.fn()),
-});
 
 /** In-memory services. `gallery.savedFiles` and `sharing.sharedFiles` record `{ name, bytes }`. */
 export const createTestServices = (overrides = {}) => {
@@ -68,7 +62,7 @@ export const createTestServices = (overrides = {}) => {
     photoPicker: { pickPhotos: jest.fn(async () => []) },
     sound: { prepareSounds: jest.fn(async () => {}), playSound: jest.fn() },
     haptics: { playVibration: jest.fn() },
-    volume: createVolumeService(),
+    volume: createTestVolume(),
     display: {
       keepScreenAwake: jest.fn(() => jest.fn()),
       lockOrientation: jest.fn(() => jest.fn()),

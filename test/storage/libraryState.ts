@@ -4,6 +4,7 @@ import { initializeStorage } from '@/actions/initializeStorage';
 import { loadLibrary } from '@/actions/loadLibrary';
 import { readStrip } from '@/actions/readStrip';
 import {
+  getStripDirectory,
   getStripKey,
   getStripsDirectory,
   LIBRARIES_DIRECTORY,
@@ -54,9 +55,9 @@ export const snapshotLibrary = async (services) => ({
   stats: useStatsStore.getState(),
 });
 
-const listImages = async ({ files }, stripId) => {
+const listImages = async ({ files }, libraryId, stripId) => {
   const names = await files.listDirectory(
-    getStripFilePath(stripId, '').slice(0, -1),
+    getStripDirectory(libraryId, stripId),
   );
   return Promise.all(
     names
@@ -91,7 +92,7 @@ export const expectConsistentStorage = async (services) => {
   expect(await files.listDirectory('documents/staging')).toEqual([]);
   for (const id of stripIds) {
     const imageFiles = getStripImageFiles(await readStrip(services, id));
-    expect(await listImages(services, id)).toEqual(
+    expect(await listImages(services, libraryId, id)).toEqual(
       imageFiles.map(({ filePath, bytes }) => [filePath, bytes]).sort(),
     );
   }

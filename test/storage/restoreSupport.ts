@@ -1,11 +1,11 @@
-import { createTestServices } from '@test/createTestServices';
-import { seedStrips } from '@test/seedStrips';
-import { createBackupBytes } from '@test/storage/backupFiles';
-import { restartApp, snapshotLibrary } from '@test/storage/libraryState';
-import { resetStores } from '@test/zustandMock';
-
 import { recordStripMade } from '@/actions/recordStats';
 import { updateSettings } from '@/actions/updateSettings';
+
+import { createTestServices } from '../createTestServices';
+import { seedStrips } from '../seedStrips';
+import { resetStores } from '../zustandMock';
+import { createBackupBytes } from './backupFiles';
+import { restartApp, snapshotLibrary } from './libraryState';
 
 const seedLibrary = async (services, { stripIds, note, leadInSec }) => {
   await restartApp(services);
