@@ -18,9 +18,7 @@ export const drawCircle = (
   y: number,
   radius: number,
   color: string,
-  opacity = 1,
-): string =>
-  `<circle cx="${x}" cy="${y}" r="${radius}" fill="${color}" opacity="${opacity}"/>`;
+): string => `<circle cx="${x}" cy="${y}" r="${radius}" fill="${color}"/>`;
 
 export interface Placement {
   x?: number;
