@@ -22,13 +22,12 @@ const DEEP_LINKS = [
   '/no-such-route',
 ];
 
-for (const path of DEEP_LINKS) {
-  test(`a deep link to ${path} shows a screen whose Back leads to the Camera`, async ({
+for (const deepLink of DEEP_LINKS) {
+  test(`a deep link to ${deepLink} shows a screen whose Back leads to the Camera`, async ({
     page,
     app,
   }) => {
-    await app.launch();
-    await app.restart(path);
+    await app.launch({ deepLink });
     await expect(page.getByRole('heading').first()).toBeVisible();
 
     await pressButton(page, t('common.back'));

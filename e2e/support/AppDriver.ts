@@ -12,6 +12,8 @@ import type { PreviewControls } from '../../dev/previewControls';
 import type { DraftSample, StripSample } from '../../dev/samples/sampleTypes';
 
 export interface LaunchOptions {
+  /** The route that the app launches at, instead of the Camera. */
+  deepLink?: string;
   /** A route to open on top of the Camera, after the data is seeded. */
   path?: string;
   /** In effect from launch. Faults do not affect seeding. */
@@ -30,7 +32,7 @@ export class AppDriver {
   constructor(private readonly page: Page) {}
 
   async launch(options: LaunchOptions = {}): Promise<void> {
-    const { path, device, settings, strips, draft } = options;
+    const { deepLink = '/', path, device, settings, strips, draft } = options;
     const state = { cameraSource: 'scene', ...device };
     await this.page.addInitScript(
       ({ key, value }) => {
@@ -39,7 +41,7 @@ export class AppDriver {
       },
       { key: DEVICE_STORAGE_KEY, value: JSON.stringify({ state, version: 0 }) },
     );
-    await this.loadPage('/');
+    await this.loadPage(deepLink);
     if (settings) await this.updateSettings(settings);
     if (strips) await this.callControl('seedStrips', strips);
     if (draft) await this.callControl('seedDraft', draft);
