@@ -2,6 +2,7 @@ import sharp from 'sharp';
 
 import { pressButton } from './support/buttons';
 import { captureRect, extractCell, getCut, saveStrip } from './support/editor';
+import { getSettledBox } from './support/getSettledBox';
 import { compareImages } from './support/measureImages';
 import { expect, test } from './support/test';
 import { dragTouches, getCenter, offsetPoint } from './support/touches';
@@ -18,7 +19,7 @@ test('the export has the part of a cut that was pinched and dragged into its cel
   app,
 }) => {
   await getCut(page, 2).tap();
-  const cellRect = (await page.getByTestId('crop-cell').boundingBox())!;
+  const cellRect = await getSettledBox(page.getByTestId('crop-cell'));
   const center = await getCenter(page.getByTestId('crop-cell'));
 
   await dragTouches(page, [
@@ -42,7 +43,7 @@ test('a swap moves the first cut to the last cell of the export', async ({
 }) => {
   const firstCut = await captureRect(
     page,
-    (await getCut(page, 1).boundingBox())!,
+    await getSettledBox(getCut(page, 1)),
   );
   await getCut(page, 1).click();
 
