@@ -10,7 +10,9 @@ export const waitForUiUpdate = () => advanceTime(UI_UPDATE_DURATION_MS);
 
 /** Flushes pending promises, but leaves the fake clock where it is. */
 export const pressControl = async (role, name, container = screen) => {
-  fireEvent.press(container.getByRole(role, { name }));
+  fireEvent.press(container.getByRole(role, { name }), {
+    timeStamp: performance.now(),
+  });
   await advanceTime(0);
 };
 

@@ -7,7 +7,7 @@ import {
   getSoundNames,
   listShotFiles,
 } from '@test/sessionSupport';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import { pressShutter } from '@/actions/session/startSession';
@@ -127,6 +127,18 @@ test('a double tap starts one session', async () => {
   await pressButton('Shutter');
   await advanceTime(150);
   await pressButton('Stop');
+  await advanceTime(10_000);
+
+  expect(services.camera.requestTimesMs).toHaveLength(4);
+});
+
+test('a double tap starts one session when its second tap is handled late', async () => {
+  const services = await openCamera();
+  const secondTap = { timeStamp: performance.now() + 150 };
+
+  await pressButton('Shutter');
+  await advanceTime(900);
+  fireEvent.press(screen.getByRole('button', { name: 'Stop' }), secondTap);
   await advanceTime(10_000);
 
   expect(services.camera.requestTimesMs).toHaveLength(4);

@@ -1,5 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { GestureResponderEvent } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -58,11 +59,14 @@ export const ShutterButton = ({ onStop }: Props): ReactElement => {
     [shape],
   );
 
-  const handlePress = (): void => {
+  // The event's own time counts, because rendering the session delays the second tap's handler.
+  const handlePress = ({ timeStamp }: GestureResponderEvent): void => {
     if (!isStopButton) {
-      lastShutterPressMs.current = performance.now();
+      lastShutterPressMs.current = timeStamp;
       void pressShutter(services);
-    } else if (performance.now() - lastShutterPressMs.current > DOUBLE_TAP_MS) {
+    } else if (
+      Math.abs(timeStamp - lastShutterPressMs.current) > DOUBLE_TAP_MS
+    ) {
       onStop();
     }
   };
