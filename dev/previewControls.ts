@@ -14,6 +14,7 @@ import { addFault } from './device/faults';
 import type { DraftSample, StripSample } from './samples/sampleTypes';
 import { seedDraft } from './samples/seedDraft';
 import { seedStrips } from './samples/seedStrips';
+import { createSnapshotArchiveService } from './services/createSnapshotArchiveService';
 import { pressVolumeKey } from './services/createVolumeService';
 import type { PersistentStorage } from './services/openPersistentStorage';
 
@@ -36,6 +37,8 @@ export interface PreviewControls {
   readFile: (path: string) => Promise<Uint8Array>;
   deleteFile: (path: string) => Promise<void>;
   flushStorage: () => Promise<void>;
+  /** Until a reload, skips the work that a phone does natively: encoding zips and writing to disk. */
+  skipNativeStorageWork: () => void;
 }
 
 declare global {
@@ -46,7 +49,7 @@ declare global {
 
 export const createPreviewControls = (
   appServices: Services,
-  { files, keyValue, flushStorage }: PersistentStorage,
+  { files, keyValue, flushStorage, disableAutoFlush }: PersistentStorage,
 ): PreviewControls => {
   // The controls bypass the simulated faults.
   const services = { ...appServices, files, keyValue };
@@ -70,5 +73,9 @@ export const createPreviewControls = (
     readFile: files.readBytes,
     deleteFile: files.delete,
     flushStorage,
+    skipNativeStorageWork: () => {
+      disableAutoFlush();
+      appServices.archive = createSnapshotArchiveService(files);
+    },
   };
 };

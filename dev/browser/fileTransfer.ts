@@ -1,3 +1,5 @@
+import { getFileName } from '../getFileName';
+
 const MIME_TYPES: Record<string, string> = {
   jpg: 'image/jpeg',
   png: 'image/png',
@@ -20,7 +22,7 @@ export const downloadFile = async (
 ): Promise<void> => {
   const link = document.createElement('a');
   link.href = createObjectUrl(path, bytes);
-  link.download = path.slice(path.lastIndexOf('/') + 1);
+  link.download = getFileName(path);
   link.click();
   await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
   URL.revokeObjectURL(link.href);

@@ -7,7 +7,7 @@ import {
 import { writeRecord } from '@/actions/storage/records';
 import { sumBy } from '@/helpers/sumBy';
 import { addStripToStats } from '@/models/stats';
-import type { Strip } from '@/models/strip';
+import { type Strip, stripSchema } from '@/models/strip';
 import type { Services } from '@/services/services';
 import { upsertSummaries, useLibraryStore } from '@/stores/library.store';
 
@@ -56,7 +56,8 @@ const addCopies = (
         id: `${id}-${cut.index}`,
         stripId: id,
       }));
-      const copy = { ...original, id, createdAt, cuts };
+      // Parsing orders the fields as a save does. A backup rewrites a record in any other order.
+      const copy = stripSchema.parse({ ...original, id, createdAt, cuts });
       await services.files.copy(
         getStripDirectory(libraryId, original.id),
         getStripDirectory(libraryId, id),

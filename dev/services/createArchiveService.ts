@@ -6,6 +6,8 @@ import type {
 } from '@/services/archive.service';
 import type { FileService } from '@/services/file.service';
 
+import { getFileName } from '../getFileName';
+
 /** JSZip keeps these on each loaded entry, but leaves them out of its types. */
 interface LoadedEntry extends JSZip.JSZipObject {
   _data: { uncompressedSize?: number };
@@ -47,8 +49,7 @@ export const createArchiveService = (files: FileService): ArchiveService => ({
       throw new Error(`zipPath already exists: ${zipPath}`);
     }
     const zip = new JSZip();
-    const fileName = filePath.slice(filePath.lastIndexOf('/') + 1);
-    zip.file(fileName, await files.readBytes(filePath));
+    zip.file(getFileName(filePath), await files.readBytes(filePath));
     const paths = await listFilesRecursively(files, directoryPath);
     await runSteps(paths, options, async (path) => {
       const entryPath = path.slice(directoryPath.length + 1);

@@ -19,6 +19,8 @@ export interface PersistentStorage extends Pick<
 > {
   /** Resolves when every change so far would survive a reload. */
   flushStorage: () => Promise<void>;
+  /** From now on, only `flushStorage` writes to IndexedDB. */
+  disableAutoFlush: () => void;
 }
 
 const objectUrls = new WeakMap<Uint8Array, string>();
@@ -41,6 +43,7 @@ export const openPersistentStorage = async (): Promise<PersistentStorage> => {
   const { root, values, saveSnapshot } = await openStorageDatabase();
   const snapshotMutex = new Mutex();
   let isSnapshotScheduled = false;
+  let isAutoFlushEnabled = true;
 
   const flushStorage = (): Promise<void> =>
     snapshotMutex.runExclusive(() => {
@@ -49,7 +52,7 @@ export const openPersistentStorage = async (): Promise<PersistentStorage> => {
     });
 
   const scheduleSnapshot = (): void => {
-    if (isSnapshotScheduled) return;
+    if (isSnapshotScheduled || !isAutoFlushEnabled) return;
     isSnapshotScheduled = true;
     setTimeout(flushStorage, SNAPSHOT_DELAY_MS);
   };
@@ -62,5 +65,8 @@ export const openPersistentStorage = async (): Promise<PersistentStorage> => {
     }),
     keyValue: createMemoryKeyValueService(values, scheduleSnapshot),
     flushStorage,
+    disableAutoFlush: () => {
+      isAutoFlushEnabled = false;
+    },
   };
 };

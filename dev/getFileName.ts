@@ -1,0 +1,2 @@
+export const getFileName = (path: string): string =>
+  path.slice(path.lastIndexOf('/') + 1);
