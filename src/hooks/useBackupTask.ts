@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { TaskControls } from '@/actions/backup/taskControls';
+import { runWithThrottledProgress } from '@/helpers/runWithThrottledProgress';
 import { waitForNextFrame } from '@/helpers/waitForNextFrame';
 
 import { useBackGuard } from './useBackGuard';
@@ -24,6 +25,7 @@ type TaskOutcome<Result> =
 export interface BackupTask {
   /** Null while no task is running. */
   progress: TaskProgress | null;
+  /** Keeps its identity, so that a memoised component does not render with each progress change. */
   runTask: <Result>(
     title: string,
     task: (controls: TaskControls) => Promise<Result>,
@@ -47,30 +49,35 @@ export const useBackupTask = (): BackupTask => {
   useBackGuard(title !== null, cancelTask);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const runTask: BackupTask['runTask'] = async (taskTitle, task) => {
-    if (controllerRef.current) return { status: 'ignored' };
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
-    const releaseScreen = display.keepScreenAwake();
-    setTitle(taskTitle);
-    setPercent(0);
-    setIsCancelling(false);
-    try {
-      await waitForNextFrame();
-      // Whole percentages bound the number of renders, whatever the strip count.
-      const onProgress = (fraction: number): void =>
-        setPercent(Math.round(fraction * 100));
-      return { status: 'done', result: await task({ signal, onProgress }) };
-    } catch (error) {
-      return signal.aborted
-        ? { status: 'cancelled' }
-        : { status: 'failed', error };
-    } finally {
-      releaseScreen();
-      controllerRef.current = null;
-      setTitle(null);
-    }
-  };
+  const runTask = useCallback<BackupTask['runTask']>(
+    async (taskTitle, task) => {
+      if (controllerRef.current) return { status: 'ignored' };
+      controllerRef.current = new AbortController();
+      const { signal } = controllerRef.current;
+      const releaseScreen = display.keepScreenAwake();
+      setTitle(taskTitle);
+      setPercent(0);
+      setIsCancelling(false);
+      try {
+        await waitForNextFrame();
+        const result = await runWithThrottledProgress(
+          (onProgress) => task({ signal, onProgress }),
+          // Whole percentages bound the number of renders, however long the task runs.
+          (fraction) => setPercent(Math.round(fraction * 100)),
+        );
+        return { status: 'done', result };
+      } catch (error) {
+        return signal.aborted
+          ? { status: 'cancelled' }
+          : { status: 'failed', error };
+      } finally {
+        releaseScreen();
+        controllerRef.current = null;
+        setTitle(null);
+      }
+    },
+    [display],
+  );
 
   const progress =
     title === null ? null : { title, fraction: percent / 100, isCancelling };

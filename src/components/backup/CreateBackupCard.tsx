@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,9 @@ interface Props {
   runTask: BackupTask['runTask'];
 }
 
-export const CreateBackupCard = ({ runTask }: Props): ReactElement => {
+export const CreateBackupCard = memo(function CreateBackupCard({
+  runTask,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const [readyBackup, setReadyBackup] = useState<CreatedBackup | null>(null);
@@ -69,4 +71,4 @@ export const CreateBackupCard = ({ runTask }: Props): ReactElement => {
       />
     </Card>
   );
-};
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,7 +28,9 @@ interface Props {
   runTask: BackupTask['runTask'];
 }
 
-export const RestoreCard = ({ runTask }: Props): ReactElement => {
+export const RestoreCard = memo(function RestoreCard({
+  runTask,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const [isPicking, setIsPicking] = useState(false);
@@ -118,4 +120,4 @@ export const RestoreCard = ({ runTask }: Props): ReactElement => {
       />
     </Card>
   );
-};
+});

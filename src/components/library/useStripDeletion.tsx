@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type DeleteResult, deleteStrips } from '@/actions/deleteStrips';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useBatchTask } from '@/components/export/useBatchTask';
+import { runWithThrottledProgress } from '@/helpers/runWithThrottledProgress';
 import { useServices } from '@/hooks/useServices';
 import { i18n } from '@/i18n/i18n';
 import { showToast } from '@/stores/toast.store';
@@ -48,7 +49,10 @@ export const useStripDeletion = (onDeleted?: () => void): StripDeletion => {
     void runBatch(
       { title, totalCount: count, isCancellable: false },
       async ({ onProgress }) => {
-        const result = await deleteStrips(services, stripIds, onProgress);
+        const result = await runWithThrottledProgress(
+          (onStripHandled) => deleteStrips(services, stripIds, onStripHandled),
+          onProgress,
+        );
         showDeleteToast(result);
         if (result.failedCount === 0) onDeleted?.();
       },
