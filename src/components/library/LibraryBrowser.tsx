@@ -1,5 +1,10 @@
 import { useRouter } from 'expo-router';
-import { type ReactElement, useCallback, useMemo } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,7 +43,8 @@ export const LibraryBrowser = ({
   const { t } = useTranslation();
   const router = useRouter();
   const insets = useSafeAreaInsets();
-  const view = useLibraryViewStore();
+  // The filter and sort controls are painted first, and the grid follows.
+  const view = useDeferredValue(useLibraryViewStore());
   const visibleStrips = useMemo(
     () => listVisibleStrips(summaries, view),
     [summaries, view],

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import {
   useSafeAreaFrame,
@@ -44,9 +44,11 @@ export const StripGrid = memo(function StripGrid({
     width: width - left - right,
     height,
   });
+  // The screen around the grid is painted before the strips are grouped and their tiles mount.
+  const deferredSummaries = useDeferredValue(summaries, []);
   const items = useMemo(
-    () => buildGridItems(summaries, columnCount),
-    [summaries, columnCount],
+    () => buildGridItems(deferredSummaries, columnCount),
+    [deferredSummaries, columnCount],
   );
 
   const renderItem: ListRenderItem<GridItem> = ({ item }) =>
@@ -71,6 +73,7 @@ export const StripGrid = memo(function StripGrid({
           >
             <StripTile
               summary={summary}
+              locale={locale}
               isSelected={selectedIds?.has(summary.id)}
               onPress={onPressStrip}
               onLongPress={onLongPressStrip}

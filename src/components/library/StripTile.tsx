@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { PressableScale } from '@/components/PressableScale';
-import { useDateLocale } from '@/hooks/useDateLocale';
 import { formatDate } from '@/i18n/formatDate';
 import type { StripSummary } from '@/models/stripSummary';
 
@@ -15,6 +14,8 @@ const LONG_PRESS_MS = 350;
 
 interface Props {
   summary: StripSummary;
+  /** The grid reads it once, because each read is a native call. */
+  locale: string;
   /** Makes the tile a checkbox. */
   isSelected?: boolean;
   onPress: (stripId: string) => void;
@@ -48,12 +49,12 @@ const SelectionMark = ({
 /** A strip's thumbnail on a 5:8 tile, as wide as its parent. */
 export const StripTile = memo(function StripTile({
   summary,
+  locale,
   isSelected,
   onPress,
   onLongPress,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const locale = useDateLocale();
   const isCheckbox = isSelected !== undefined;
   const label = t(
     summary.favourite ? 'library.favouriteTile' : 'library.tile',
