@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -39,6 +39,11 @@ export const StripPager = ({
   const [printingStripId, setPrintingStripId] = useState(
     isMotionReduced ? null : savedStripId,
   );
+  // A worklet of the gallery captures `data`, which copies all of it to the UI thread.
+  const pageKeys = useMemo(
+    () => pages.map(({ id, filePath }) => `${id}/${filePath}`),
+    [pages],
+  );
 
   // Setting the index that a swipe has just reported would interrupt the next swipe.
   useEffect(() => {
@@ -58,16 +63,16 @@ export const StripPager = ({
           // The gallery keeps its zoom and page offsets when a page is removed.
           key={pages.length}
           ref={galleryRef}
-          data={pages}
-          keyExtractor={({ id, filePath }) => `${id}/${filePath}`}
+          data={pageKeys}
+          keyExtractor={(pageKey) => pageKey}
           initialIndex={pageIndex}
           windowSize={MOUNTED_PAGE_COUNT}
           maxScale={MAX_ZOOM_SCALE}
           tapOnEdgeToItem={false}
           onIndexChange={handleIndexChange}
-          renderItem={(summary, index) => (
+          renderItem={(_pageKey, index) => (
             <ViewerPage
-              summary={summary}
+              summary={pages[index]!}
               maxSize={{
                 width: Math.max(size.width - 2 * PAGE_MARGIN.horizontal, 1),
                 height: Math.max(size.height - 2 * PAGE_MARGIN.vertical, 1),
@@ -77,7 +82,7 @@ export const StripPager = ({
                 totalCount: pages.length,
               })}
               isCurrent={index === pageIndex}
-              isPrinting={summary.id === printingStripId}
+              isPrinting={pages[index]!.id === printingStripId}
               onPrinted={() => setPrintingStripId(null)}
             />
           )}
