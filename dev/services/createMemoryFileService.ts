@@ -3,6 +3,8 @@ import type { FileService } from '@/services/file.service';
 export type Directory = Map<string, Entry>;
 type Entry = Uint8Array | Directory;
 
+const FREE_BYTE_COUNT = 41e9;
+
 const cloneEntry = (entry: Entry): Entry =>
   entry instanceof Map
     ? new Map([...entry].map(([name, child]) => [name, cloneEntry(child)]))
@@ -100,6 +102,6 @@ export const createMemoryFileService = ({
       deleteEntry(sourcePath);
     },
     delete: async (path) => deleteEntry(path),
-    getFreeByteCount: async () => 41e9,
+    getFreeByteCount: async () => FREE_BYTE_COUNT,
   };
 };

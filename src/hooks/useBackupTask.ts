@@ -15,7 +15,7 @@ interface TaskProgress {
   isCancelling: boolean;
 }
 
-type TaskOutcome<Result> =
+export type TaskOutcome<Result> =
   | { status: 'done'; result: Result }
   | { status: 'failed'; error: unknown }
   | { status: 'cancelled' }

@@ -1,10 +1,6 @@
 import { MANIFEST_FILE_NAME } from '@/models/backup';
 import { createUnreadableError } from '@/models/backupError';
-import type {
-  ArchiveEntry,
-  ArchiveTaskOptions,
-} from '@/services/archive.service';
-import type { Services } from '@/services/services';
+import type { ArchiveEntry } from '@/services/archive.service';
 
 import { STRIP_RECORD_FILE_NAME } from '../storage/locations';
 
@@ -15,7 +11,7 @@ const MAX_RECORD_BYTE_COUNT = 1_000_000;
 const UNSAFE_PATH_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
 /** Some Windows tools write backslashes, and `tar` starts each path with `./`. */
-const normalizeEntryPath = (path: string): string =>
+export const normalizeEntryPath = (path: string): string =>
   path.replace(/\\/g, '/').replace(/^\.\//, '');
 
 const getDepth = (entry: ArchiveEntry): number =>
@@ -67,43 +63,5 @@ export const assertRecordEntries = (
     if (byteCount === undefined) throw createUnreadableError('missingFile');
     if (byteCount > MAX_RECORD_BYTE_COUNT)
       throw createUnreadableError('oversizedRecord');
-  }
-};
-
-interface ExtractionOptions extends ArchiveTaskOptions {
-  /** The entries to extract: one, or all of the archive's. */
-  entries: readonly ArchiveEntry[];
-}
-
-/** Extracts `entries` to their normalised paths under `outputDirectory`. */
-export const extractEntries = async (
-  { archive, files }: Services,
-  zipPath: string,
-  outputDirectory: string,
-  { entries, ...options }: ExtractionOptions,
-): Promise<void> => {
-  // The native libraries match a selection in quadratic time, so a long one is left out.
-  const entryPaths =
-    entries.length === 1 ? entries.map(({ path }) => path) : undefined;
-  try {
-    await archive.extractZip(zipPath, outputDirectory, {
-      ...options,
-      entryPaths,
-    });
-  } catch (error) {
-    throw createUnreadableError('extractionFailed', error);
-  }
-  // Android extracts a backslash as a separator, and iOS as part of the file name.
-  for (const { path, isDirectory } of entries) {
-    if (isDirectory || !path.includes('\\')) continue;
-    const normalizedPath = `${outputDirectory}/${normalizeEntryPath(path)}`;
-    const literalPath = `${outputDirectory}/${path}`;
-    // iOS skips some entries, such as `__MACOSX`, so neither path may exist.
-    if (
-      !(await files.exists(normalizedPath)) &&
-      (await files.exists(literalPath))
-    ) {
-      await files.move(literalPath, normalizedPath);
-    }
   }
 };

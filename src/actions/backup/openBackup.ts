@@ -13,10 +13,10 @@ import type { Services } from '@/services/services';
 import { TEMPORARY_DIRECTORY } from '../temporaryFiles';
 import {
   assertRecordEntries,
-  extractEntries,
   findManifestEntry,
   getRootPrefix,
 } from './archiveEntries';
+import { extractEntries } from './extractEntries';
 import {
   assertFreeSpace,
   createStepControls,

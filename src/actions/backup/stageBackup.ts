@@ -7,7 +7,7 @@ import { parseRecord } from '../storage/jsonFile';
 import { STRIP_RECORD_FILE_NAME } from '../storage/locations';
 import { createStagingPath } from '../storage/staging';
 import { deleteUnreferencedFiles, hasAllImages } from '../storage/stripFiles';
-import { extractEntries } from './archiveEntries';
+import { extractEntries } from './extractEntries';
 import type { OpenedBackup } from './openBackup';
 import {
   createStepControls,

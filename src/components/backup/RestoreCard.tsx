@@ -13,7 +13,7 @@ import {
 } from '@/actions/backup/restoreBackup';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import type { BackupTask } from '@/hooks/useBackupTask';
+import type { BackupTask, TaskOutcome } from '@/hooks/useBackupTask';
 import { useServices } from '@/hooks/useServices';
 import { i18n } from '@/i18n/i18n';
 import { createUnreadableError } from '@/models/backupError';
@@ -37,6 +37,12 @@ export const RestoreCard = memo(function RestoreCard({
   const [openedBackup, setOpenedBackup] = useState<OpenedBackup | null>(null);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
 
+  const showFailureOrCancellation = (outcome: TaskOutcome<unknown>): void => {
+    if (outcome.status === 'failed') setFailure(outcome);
+    if (outcome.status === 'cancelled')
+      showToast('info', t('backup.restore.cancelled'));
+  };
+
   const pickDocument = async (): Promise<PickedDocument | null> => {
     setFailure(null);
     setIsPicking(true);
@@ -56,9 +62,7 @@ export const RestoreCard = memo(function RestoreCard({
     const outcome = await runTask(t('backup.restore.opening'), (controls) =>
       openBackup(services, pickedDocument, controls),
     );
-    if (outcome.status === 'failed') setFailure(outcome);
-    if (outcome.status === 'cancelled')
-      showToast('info', t('backup.restore.cancelled'));
+    showFailureOrCancellation(outcome);
     if (outcome.status === 'done') setOpenedBackup(outcome.result);
   };
 
@@ -70,9 +74,7 @@ export const RestoreCard = memo(function RestoreCard({
     const outcome = await runTask(t('backup.restore.progress'), (controls) =>
       restoreBackup(services, backup, mode, controls),
     );
-    if (outcome.status === 'failed') setFailure(outcome);
-    if (outcome.status === 'cancelled')
-      showToast('info', t('backup.restore.cancelled'));
+    showFailureOrCancellation(outcome);
     if (outcome.status === 'done') {
       // Replace can change the language, which this render's `t` would not follow.
       showToast(

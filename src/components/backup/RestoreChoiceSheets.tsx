@@ -30,7 +30,7 @@ export const RestoreChoiceSheets = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const locale = useDateLocale();
-  const count = useLibraryStore((state) => state.summaries.length);
+  const localStripCount = useLibraryStore((state) => state.summaries.length);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const chooseMode = (mode: RestoreMode): void => {
@@ -73,12 +73,14 @@ export const RestoreChoiceSheets = ({
               icon="swap-horizontal"
               label={t('backup.restore.replace')}
               description={
-                count > 0
-                  ? t('backup.restore.replaceHint', { count })
+                localStripCount > 0
+                  ? t('backup.restore.replaceHint', { count: localStripCount })
                   : t('backup.restore.replaceEmptyHint')
               }
               onPress={() =>
-                count > 0 ? setIsConfirming(true) : chooseMode('replace')
+                localStripCount > 0
+                  ? setIsConfirming(true)
+                  : chooseMode('replace')
               }
             />
             <Button
@@ -92,7 +94,7 @@ export const RestoreChoiceSheets = ({
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={t('backup.restore.confirmTitle', { count })}
+        title={t('backup.restore.confirmTitle', { count: localStripCount })}
         message={t('backup.restore.confirmMessage')}
         // Cancel comes first, under the finger, so that a double tap on Replace cannot confirm it.
         actions={[
