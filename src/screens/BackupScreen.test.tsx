@@ -82,6 +82,23 @@ describe('Create backup', () => {
     expect(services.sharing.sharedFiles).toHaveLength(1);
   });
 
+  it('shows the progress of the zip', async () => {
+    const services = await openScreen();
+    const createZipSpy = stallZip(services);
+    await pressButtonAndWait('Create backup');
+    const [, , { onProgress }] = createZipSpy.mock.lastCall;
+
+    onProgress(0.5);
+    await advanceTime(200);
+
+    // The zip is the last 80% of a backup.
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({
+      now: 60,
+    });
+    // The next test needs the library lock that this backup holds.
+    await pressButtonAndWait('Cancel');
+  });
+
   it('shares nothing when it is cancelled', async () => {
     const services = await openScreen();
     stallZip(services);

@@ -150,6 +150,23 @@ describe('selection', () => {
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
   });
 
+  test('a slow delete shows its progress', async () => {
+    const { services } = await openLibrary();
+    await selectAllStrips();
+    let finishDelete;
+    jest
+      .spyOn(services.files, 'delete')
+      .mockResolvedValueOnce()
+      .mockReturnValueOnce(new Promise((resolve) => (finishDelete = resolve)));
+
+    await confirmDeletion();
+
+    expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+    // The next test needs the library lock that this delete holds.
+    finishDelete();
+    await advanceTime(100);
+  });
+
   test('a partial save is reported by count', async () => {
     const { services } = await openLibrary();
     await selectAllStrips();
