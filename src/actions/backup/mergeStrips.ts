@@ -19,6 +19,7 @@ import {
   writeStripKeys,
 } from '../storage/stripRecords';
 import type { StagedStrip } from './stageBackup';
+import type { TaskControls } from './taskControls';
 
 /** Restores a strip whose directory is present but has no readable record. Its other files stay. */
 const repairStrip = async (
@@ -47,6 +48,7 @@ export const mergeStrips = async (
   libraryId: number,
   stagedStrips: readonly StagedStrip[],
   backupStats: Stats,
+  onProgress: TaskControls['onProgress'],
 ): Promise<number> => {
   const { records, directoryIds } = await readLibraryContents(
     services,
@@ -67,7 +69,8 @@ export const mergeStrips = async (
 
   const addedStrips: Strip[] = [];
   try {
-    await runForEach(newStrips, async (stagedStrip) => {
+    await runForEach(newStrips, async (stagedStrip, index) => {
+      onProgress?.(index / newStrips.length);
       const { strip, directoryPath } = stagedStrip;
       if (presentIds.has(strip.id)) {
         await repairStrip(services, libraryId, stagedStrip);

@@ -23,6 +23,7 @@ import { listLibraryIds } from '../storage/openLibrary';
 import { createStagingPath, moveToStaging } from '../storage/staging';
 import { readLibraryContents, writeStripKeys } from '../storage/stripRecords';
 import type { StagedStrip } from './stageBackup';
+import type { TaskControls } from './taskControls';
 
 const setCurrentLibrary = (
   { keyValue }: Services,
@@ -35,14 +36,16 @@ const buildLibrary = async (
   libraryId: number,
   stagedStrips: readonly StagedStrip[],
   manifest: Manifest,
+  onProgress: TaskControls['onProgress'],
 ): Promise<string> => {
   const stagingPath = createStagingPath();
-  await runForEach(stagedStrips, ({ strip, directoryPath }) =>
-    services.files.move(
+  await runForEach(stagedStrips, async ({ strip, directoryPath }, index) => {
+    onProgress?.(index / stagedStrips.length);
+    await services.files.move(
       directoryPath,
       `${stagingPath}/${STRIPS_DIRECTORY_NAME}/${strip.id}`,
-    ),
-  );
+    );
+  });
   await writeStripKeys(
     services,
     libraryId,
@@ -97,6 +100,7 @@ export const replaceLibrary = async (
   oldLibraryId: number,
   stagedStrips: readonly StagedStrip[],
   manifest: Manifest,
+  onProgress: TaskControls['onProgress'],
 ): Promise<void> => {
   const { files } = services;
   // Without a key that names a directory, the new library would be current as soon as it is moved.
@@ -109,6 +113,7 @@ export const replaceLibrary = async (
     libraryId,
     stagedStrips,
     manifest,
+    onProgress,
   );
   try {
     await files.move(stagingPath, getLibraryDirectory(libraryId));

@@ -9,6 +9,7 @@ import {
   resetKeyValueStore,
   restartApp,
   snapshotLibrary,
+  snapshotStrips,
 } from '@test/storage/libraryState';
 import {
   createOtherPhoneBackup,
@@ -145,6 +146,29 @@ describe.each(['merge', 'replace'])('restore with %s', (mode) => {
       await expectConsistentStorage(services);
     },
   );
+
+  it('reports progress while it moves the strips into the library', async () => {
+    const onProgress = jest.fn();
+
+    await restoreBytes(createTestServices(), backupBytes, mode, { onProgress });
+
+    const [lastFraction] = onProgress.mock.lastCall;
+    expect(lastFraction).toBeGreaterThan(0.9);
+  });
+
+  it('finishes when it is cancelled after the commit has started', async () => {
+    const services = createTestServices();
+    const controller = new AbortController();
+    const onProgress = (fraction) => fraction > 0.9 && controller.abort();
+
+    await restoreBytes(services, backupBytes, mode, {
+      signal: controller.signal,
+      onProgress,
+    });
+
+    expect(controller.signal.aborted).toBe(true);
+    expect(await snapshotStrips(services)).toEqual(backupLibrary.strips);
+  });
 
   it('deletes its copy of the zip', async () => {
     const services = createTestServices();

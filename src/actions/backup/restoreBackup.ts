@@ -34,8 +34,9 @@ export const restoreBackup = (
         backup,
         createStepControls(controls, 0, 0.9),
       );
+      const { onProgress } = createStepControls(controls, 0.9, 1);
       if (mode === 'replace') {
-        await replaceLibrary(services, libraryId, strips, manifest);
+        await replaceLibrary(services, libraryId, strips, manifest, onProgress);
         return { addedCount: strips.length, skippedCount: 0 };
       }
       const addedCount = await mergeStrips(
@@ -43,6 +44,7 @@ export const restoreBackup = (
         libraryId,
         strips,
         manifest.stats,
+        onProgress,
       );
       return { addedCount, skippedCount: strips.length - addedCount };
     } finally {
