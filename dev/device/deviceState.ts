@@ -60,11 +60,8 @@ export interface DeviceEvent {
     | 'sound'
     | 'vibration'
     | 'share'
-    | 'saveToGallery'
-    | 'openAppSettings'
-    | 'acquire'
-    | 'release';
-  /** The path, sound name, vibration name or display request, depending on `type`. */
+    | 'saveToGallery';
+  /** The path, sound name or vibration name, depending on `type`. */
   detail: string;
   /** From `performance.now()`. */
   timeMs: number;

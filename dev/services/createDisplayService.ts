@@ -3,20 +3,11 @@ import type {
   ReleaseFunction,
 } from '@/services/display.service';
 
-import { recordEvent } from '../device/deviceEvents';
+const ignoreRequest = (): ReleaseFunction => () => {};
 
-const recordRequest = (name: keyof DisplayService): ReleaseFunction => {
-  recordEvent('acquire', name);
-  let isReleased = false;
-  return () => {
-    if (!isReleased) recordEvent('release', name);
-    isReleased = true;
-  };
-};
-
-/** A browser controls neither orientation nor brightness, so the requests are only recorded. */
+/** A browser controls neither orientation nor brightness. */
 export const createDisplayService = (): DisplayService => ({
-  keepScreenAwake: () => recordRequest('keepScreenAwake'),
-  lockOrientation: () => recordRequest('lockOrientation'),
-  maximizeBrightness: () => recordRequest('maximizeBrightness'),
+  keepScreenAwake: ignoreRequest,
+  lockOrientation: ignoreRequest,
+  maximizeBrightness: ignoreRequest,
 });

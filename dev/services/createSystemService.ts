@@ -2,7 +2,6 @@ import type { SystemService } from '@/services/system.service';
 
 import packageJson from '../../package.json';
 import { useDeviceStore } from '../device/device.store';
-import { recordEvent } from '../device/deviceEvents';
 
 export const createSystemService = (): SystemService => {
   document.addEventListener('visibilitychange', () => {
@@ -12,10 +11,7 @@ export const createSystemService = (): SystemService => {
   return {
     appVersion: packageJson.version,
     getLocales: () => [navigator.language],
-    openAppSettings: () => {
-      recordEvent('openAppSettings');
-      return Promise.resolve();
-    },
+    openAppSettings: () => Promise.resolve(),
     getAppStatus: () => useDeviceStore.getState().appStatus,
     addAppStatusListener: (listener) =>
       useDeviceStore.subscribe(({ appStatus }, previousState) => {
