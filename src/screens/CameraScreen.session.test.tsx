@@ -7,6 +7,7 @@ import {
   getSoundNames,
   listShotFiles,
 } from '@test/sessionSupport';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
@@ -269,6 +270,31 @@ test('the Android back button cancels the session', async () => {
   platform.restore();
 
   expect(getPhase()).toBeUndefined();
+});
+
+test('a press right after cancelling a retake keeps the cuts', async () => {
+  const services = await openReview();
+  const shots = getShots();
+  await pressButton('Reshoot cut 3');
+
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    await pressShutter(services);
+  });
+
+  expect(getShots()).toEqual(shots);
+  expect(screen).toHavePathname('/review');
+});
+
+test('the shutter offers to resume a draft that a link to the Camera has left', async () => {
+  await openReview();
+  act(() => router.dismissTo('/'));
+  await advanceTime(500);
+
+  await pressButton('Shutter');
+  await advanceTime(500);
+
+  expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
 });
 
 test('cancelling a retake returns to Review with the old cut', async () => {

@@ -14,5 +14,8 @@ export const useDraftStore = create<DraftState>(() => ({
   isResumePending: false,
 }));
 
+export const showResumePrompt = (): void =>
+  useDraftStore.setState({ isResumePending: true });
+
 export const dismissResumePrompt = (): void =>
   useDraftStore.setState({ isResumePending: false });

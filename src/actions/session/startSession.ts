@@ -7,7 +7,11 @@ import { createDraft, type Draft } from '@/models/draft';
 import { getCutCount } from '@/models/layout';
 import type { Services } from '@/services/services';
 import { getCameraController } from '@/stores/camera.store';
-import { dismissResumePrompt } from '@/stores/draft.store';
+import {
+  dismissResumePrompt,
+  showResumePrompt,
+  useDraftStore,
+} from '@/stores/draft.store';
 import {
   dismissLowStorageWarning,
   dispatchSessionEvent,
@@ -77,8 +81,13 @@ export const pressShutter = async (services: Services): Promise<void> => {
     dispatchPress(pressMs);
     return;
   }
-  // A finger can lift after another screen has covered the Camera, and that screen uses the draft.
+  // A press can arrive after another screen has taken the focus and stopped the camera.
   if (!getCameraController()) return;
+  // A new session deletes the draft, so the user first resumes or discards one that has shots.
+  if (useDraftStore.getState().draft?.shots.some(Boolean)) {
+    showResumePrompt();
+    return;
+  }
   await runStartOnce(async () => {
     if (await isStorageLow(services)) {
       const freeByteCount = (await getFreeByteCount(services)) ?? 0;

@@ -54,16 +54,11 @@ export const useSessionLifecycle = (): void => {
   }, [isInterrupted]);
 
   useEffect(() => {
-    if (!isFinished || !isFocused) return undefined;
-    let isReviewRequested = false;
+    if (!isFinished) return undefined;
     const timer = setTimeout(() => {
-      isReviewRequested = true;
       router.push('/review');
+      endSession();
     }, REVIEW_DELAY_MS);
-    return () => {
-      clearTimeout(timer);
-      // The session lasts until Review has the focus. Without one, a press would replace the draft.
-      if (isReviewRequested) endSession();
-    };
-  }, [isFinished, isFocused]);
+    return () => clearTimeout(timer);
+  }, [isFinished]);
 };
