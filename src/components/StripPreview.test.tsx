@@ -3,6 +3,7 @@ import '@/i18n/i18n';
 import { Skia } from '@shopify/react-native-skia';
 import { buildSticker } from '@test/buildSticker';
 import { CUT_COLORS, decodeImage } from '@test/images';
+import { limitSurfaceHeight } from '@test/limitSurfaceHeight';
 import { computePsnr, expectColor, getColorDistance } from '@test/pixels';
 import { createScene, exportScene, loadFontProvider } from '@test/stripScene';
 import { watchSkiaObjects } from '@test/watchSkiaObjects';
@@ -225,6 +226,18 @@ describe('decoding', () => {
 
     await exportWithTimers(scene, scale);
 
+    expect(decodeSpy).not.toHaveBeenCalled();
+  });
+
+  it('shares its images with a 2× export that falls back to 1×', async () => {
+    const scene = await createScene();
+    await renderPreview({ ...scene, exportScale: 2 });
+    const decodeSpy = spyOnDecoding();
+    limitSurfaceHeight(1800);
+
+    const { scale } = await exportWithTimers(scene, 2);
+
+    expect(scale).toBe(1);
     expect(decodeSpy).not.toHaveBeenCalled();
   });
 

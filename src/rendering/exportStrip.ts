@@ -5,6 +5,7 @@ import { scaleSize } from '@/helpers/scaleSize';
 import { waitForNextFrame } from '@/helpers/waitForNextFrame';
 import type { CellSource } from '@/models/cellSource';
 import type { Design, ExportOptions } from '@/models/design';
+import { choosePreviewScale } from '@/models/previewScale';
 import { computeStripGeometry } from '@/models/stripGeometry';
 
 import { drawStrip } from './drawStrip';
@@ -22,15 +23,20 @@ export interface StripExport {
   scale: ExportOptions['scale'];
 }
 
+interface RenderOptions extends ExportOptions {
+  /** The size of the cell images, as a multiple of the layout's cell size. */
+  cellScale: number;
+}
+
 const renderStrip = (
   services: RenderingServices,
   design: Design,
   sources: readonly CellSource[],
-  { format, scale }: ExportOptions,
+  { format, scale, cellScale }: RenderOptions,
 ): Promise<SkImage> =>
   runWithDisposalAsync(async (track) => {
     const assets = track(
-      await loadStripAssets(services, design, sources, scale),
+      await loadStripAssets(services, design, sources, cellScale),
     );
     await waitForNextFrame();
     const { width, height } = computeStripGeometry(design);
@@ -47,7 +53,7 @@ const exportAtScale = (
   services: RenderingServices,
   design: Design,
   sources: readonly CellSource[],
-  options: ExportOptions,
+  options: RenderOptions,
 ): Promise<StripExport> =>
   runWithDisposalAsync(async (track) => {
     const { format, scale } = options;
@@ -72,12 +78,19 @@ export const exportStrip = async (
   services: RenderingServices,
   design: Design,
   sources: readonly CellSource[],
-  options: ExportOptions,
+  { format, scale }: ExportOptions,
 ): Promise<StripExport> => {
   try {
+    const options = { format, scale, cellScale: scale };
     return await exportAtScale(services, design, sources, options);
   } catch (error) {
-    if (options.scale === 1 || error instanceof UnreadableCutError) throw error;
-    return exportAtScale(services, design, sources, { ...options, scale: 1 });
+    if (scale === 1 || error instanceof UnreadableCutError) throw error;
+    // The preview holds these cell images, so the retry needs no memory for decoding.
+    const cellScale = choosePreviewScale(design.layoutId, scale);
+    return exportAtScale(services, design, sources, {
+      format,
+      scale: 1,
+      cellScale,
+    });
   }
 };
