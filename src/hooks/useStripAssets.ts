@@ -44,20 +44,25 @@ export const useStripAssets = ({
   ]);
 
   const loadAssets = useEffectEvent(async (signal: AbortSignal) => {
-    const minCutCount = assets?.pendingCellIndex === null ? sources.length : 0;
+    const isFirstLoad = assets?.pendingCellIndex !== null;
+    const initialCutCount = isFirstLoad ? 0 : sources.length;
     // Each pass shares the images of the previous one, so it decodes one cut.
-    for (let count = minCutCount; count <= sources.length; count += 1) {
+    for (
+      let cutCount = initialCutCount;
+      cutCount <= sources.length;
+      cutCount += 1
+    ) {
       const loadedAssets = await loadStripAssets(
         services,
         design,
-        sources.map((source, index) => (index < count ? source : null)),
+        sources.map((source, index) => (index < cutCount ? source : null)),
         scale,
       );
       if (signal.aborted) {
         loadedAssets.dispose();
         return;
       }
-      const pendingCellIndex = count < sources.length ? count : null;
+      const pendingCellIndex = cutCount < sources.length ? cutCount : null;
       replaceAssets({ ...loadedAssets, pendingCellIndex });
     }
   });

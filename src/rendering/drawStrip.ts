@@ -71,7 +71,8 @@ export const drawStrip = (
   drawFrame(canvas, resolveFrame(design), geometry, bounds);
   canvas.restore();
 
-  // The cells have the outline's radius and so lie inside it. Its clip would make them ten times as slow.
+  // The cells have the outline's radius, so they need no clip to stay inside it. Under a rounded
+  // clip, Skia samples each cell image instead of copying it.
   drawCells(canvas, design, cellRects, assets);
 
   canvas.save();

@@ -64,9 +64,10 @@ export const ShutterButton = ({ onStop }: Props): ReactElement => {
     if (!isStopButton) {
       lastShutterPressMs.current = timeStamp;
       void pressShutter(services);
-    } else if (
-      Math.abs(timeStamp - lastShutterPressMs.current) > DOUBLE_TAP_MS
-    ) {
+      return;
+    }
+    // A touch and a screen reader's activation can have different clocks, so the sign is ignored.
+    if (Math.abs(timeStamp - lastShutterPressMs.current) > DOUBLE_TAP_MS) {
       onStop();
     }
   };

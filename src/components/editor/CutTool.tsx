@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCommitEdit } from '@/hooks/editor/useCommitEdit';
-import { useShownEdit } from '@/hooks/editor/useShownEdit';
+import { usePreviewedEdit } from '@/hooks/editor/usePreviewedEdit';
 import { DEFAULT_CROP, MAX_CROP_ZOOM } from '@/models/crop';
 import { type Draft, getDraftCellSources } from '@/models/draft';
 import { type CropDelta, transformCrop } from '@/models/editor/cropTransform';
@@ -28,7 +28,7 @@ interface Props {
 export const CutTool = ({ draft, cellIndex }: Props): ReactElement | null => {
   const { t } = useTranslation();
   const commitEdit = useCommitEdit();
-  const sources = getDraftCellSources(useShownEdit(draft));
+  const sources = getDraftCellSources(usePreviewedEdit(draft));
   const source = sources[cellIndex];
   if (!source) return null;
 

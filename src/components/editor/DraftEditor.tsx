@@ -51,7 +51,7 @@ export const DraftEditor = ({ draft }: Props): ReactElement => {
                   onSave={saveFlow.requestSave}
                 />
               }
-              picture={<EditorCanvas committedDraft={draft} />}
+              picture={<EditorCanvas draft={draft} />}
             >
               <EditorControls draft={draft} />
             </SplitLayout>

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useShownEdit } from '@/hooks/editor/useShownEdit';
+import { usePreviewedEdit } from '@/hooks/editor/usePreviewedEdit';
 import { useElementSize } from '@/hooks/useElementSize';
 import { type Draft, getDraftCellSources } from '@/models/draft';
 import { useEditorStore } from '@/stores/editor.store';
@@ -14,18 +14,18 @@ import { CropCanvas } from './CropCanvas';
 import { StripCanvas } from './StripCanvas';
 
 interface Props {
-  committedDraft: Draft;
+  draft: Draft;
 }
 
 /** The strip, or the cut that is being adjusted. */
-export const EditorCanvas = ({ committedDraft }: Props): ReactElement => {
+export const EditorCanvas = ({ draft }: Props): ReactElement => {
   const { t } = useTranslation();
-  const draft = useShownEdit(committedDraft);
+  const previewedDraft = usePreviewedEdit(draft);
   const tool = useEditorStore((state) => state.tool);
   const [size, handleLayout] = useElementSize();
   const [hasFailed, setHasFailed] = useState(false);
   const cutSource =
-    tool?.name === 'cut' && getDraftCellSources(draft)[tool.cellIndex];
+    tool?.name === 'cut' && getDraftCellSources(previewedDraft)[tool.cellIndex];
 
   return (
     <View onLayout={handleLayout} className="flex-1 overflow-hidden">
@@ -48,11 +48,11 @@ export const EditorCanvas = ({ committedDraft }: Props): ReactElement => {
       )}
       {size && !hasFailed && (
         <StripCanvas
-          design={draft.design}
-          committedDesign={committedDraft.design}
+          design={previewedDraft.design}
+          committedDesign={draft.design}
           // Each new crop decodes its photo, so the strip does not follow the zoom slider.
-          sources={getDraftCellSources(committedDraft)}
-          exportScale={draft.exportOptions.scale}
+          sources={getDraftCellSources(draft)}
+          exportScale={previewedDraft.exportOptions.scale}
           size={size}
           isInteractive={!cutSource}
           onError={() => setHasFailed(true)}
@@ -61,7 +61,7 @@ export const EditorCanvas = ({ committedDraft }: Props): ReactElement => {
       {size && !hasFailed && cutSource && (
         <CropCanvas
           key={tool.cellIndex}
-          design={draft.design}
+          design={previewedDraft.design}
           source={cutSource}
           cellIndex={tool.cellIndex}
           size={size}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useShownEdit } from '@/hooks/editor/useShownEdit';
+import { usePreviewedEdit } from '@/hooks/editor/usePreviewedEdit';
 import type { Edit } from '@/models/editor/edit';
 import { resolveFrame } from '@/models/frame';
 
@@ -21,7 +21,7 @@ export const FrameSwatches = ({
   onSelect,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { style, colors } = resolveFrame(useShownEdit(edit).design);
+  const { style, colors } = resolveFrame(usePreviewedEdit(edit).design);
   const colorIndices = style === 'solid' ? ([0] as const) : ([0, 1] as const);
 
   return (

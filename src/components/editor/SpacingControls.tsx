@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useShownEdit } from '@/hooks/editor/useShownEdit';
+import { usePreviewedEdit } from '@/hooks/editor/usePreviewedEdit';
 import { MAX_SPACING } from '@/models/design';
 import { type Edit, setDesign } from '@/models/editor/edit';
 import { computeStripGeometry } from '@/models/stripGeometry';
@@ -17,7 +17,7 @@ interface Props {
 
 export const SpacingControls = ({ edit }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { design } = useShownEdit(edit);
+  const { design } = usePreviewedEdit(edit);
   // A sprocket frame draws a least margin, so its slider starts there.
   const { margin: minMargin, cellRects } = computeStripGeometry({
     ...design,

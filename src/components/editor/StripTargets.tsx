@@ -27,7 +27,7 @@ interface Props {
   design: Design;
   /** The size of the canvas around the strip. */
   size: Size;
-  /** A cut has no button until it is on screen. */
+  /** The cuts have no buttons until all are on screen. */
   areCutsDrawn: boolean;
   selectedStickerIndex: number | null;
 }

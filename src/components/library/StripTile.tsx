@@ -14,7 +14,7 @@ const LONG_PRESS_MS = 350;
 
 interface Props {
   summary: StripSummary;
-  /** The grid reads it once, because each read is a native call. */
+  /** The grid reads it once, which saves a native call for each tile. */
   locale: string;
   /** Makes the tile a checkbox. */
   isSelected?: boolean;
