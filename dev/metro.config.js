@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
@@ -8,6 +9,8 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [repositoryRoot];
 config.resolver.assetExts.push('wasm');
+// The default is one worker on two cores.
+config.maxWorkers = availableParallelism();
 
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'global.css'),
