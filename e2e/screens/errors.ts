@@ -7,7 +7,7 @@ export const scenarios: Scenario[] = [
     name: 'crash',
     strips: 1,
     prepare: async ({ page, app }) => {
-      // The Library formats a date while it renders.
+      // The Viewer formats a date while it renders.
       await page.evaluate(() =>
         Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', {
           value: () => {
@@ -15,7 +15,7 @@ export const scenarios: Scenario[] = [
           },
         }),
       );
-      await app.navigate('/library');
+      await app.navigate('/viewer/sample-1');
       await page.getByText(t('crash.title')).waitFor();
     },
   },
