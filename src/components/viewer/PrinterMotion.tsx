@@ -26,7 +26,8 @@ const DROP_DISTANCE = 6;
 const easeInSteps = (time: number): number => {
   'worklet';
   const angle = 2 * Math.PI * FEED_STEP_COUNT;
-  return time - Math.sin(angle * time) / angle;
+  // Reanimated can pass a negative `time` for the first frame, which would move the strip up.
+  return Math.max(0, time - Math.sin(angle * time) / angle);
 };
 
 interface Props {
