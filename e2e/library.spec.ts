@@ -186,6 +186,9 @@ for (const [timezoneId, utcOffset] of [
         'FourCut-2025-01-10-161204.jpg',
         'FourCut-2025-01-10-161204-2.jpg',
       ]);
+      expect(new Set(files.map(({ fileName }) => fileName))).toEqual(
+        new Set(shareEvents.map(({ detail }) => basename(detail))),
+      );
       for (const { data } of files) {
         expect(await sharp(data).metadata()).toMatchObject({
           width: 600,
