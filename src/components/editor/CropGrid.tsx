@@ -6,6 +6,7 @@ import type { Rect, Size } from '@/helpers/rect';
 import { colors } from '@/theme/tokens';
 
 import { CropMask } from '../CropMask';
+import { getRectStyle } from '../getRectStyle';
 
 const THIRDS = [1 / 3, 2 / 3];
 
@@ -40,8 +41,8 @@ export const CropGrid = ({ size, cellRect }: Props): ReactElement => {
       </Svg>
       <View
         testID="crop-cell"
-        className="absolute border-2 border-white"
-        style={{ left: x, top: y, width, height }}
+        className="border-2 border-white"
+        style={getRectStyle(cellRect)}
       />
     </View>
   );
